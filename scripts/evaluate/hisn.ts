@@ -1,0 +1,5 @@
+import type { EvaluatorFactory } from './types';
+
+export const createHisnEvaluator: EvaluatorFactory = () => () => {
+  throw new Error('topic hisn has no evaluator');
+};

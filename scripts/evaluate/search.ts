@@ -1,0 +1,5 @@
+import type { EvaluatorFactory } from './types';
+
+export const createSearchEvaluator: EvaluatorFactory = () => () => {
+  throw new Error('topic search has no evaluator');
+};

@@ -1,0 +1,7 @@
+export const SURAH_COUNT = 114;
+export const AYAH_COUNT = 6236;
+export const PAGE_COUNT = 604;
+export const JUZ_COUNT = 30;
+export const QUARTER_COUNT = 240;
+export const QUARTERS_PER_HIZB = 4;
+export const QUARTERS_PER_JUZ = 8;

@@ -1,0 +1,5 @@
+import type { MediaPorts } from '../../application/ports/media';
+
+export function createMediaPorts(): MediaPorts {
+  return {};
+}

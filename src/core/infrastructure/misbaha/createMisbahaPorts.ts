@@ -1,0 +1,5 @@
+import type { MisbahaPorts } from '../../application/ports/misbaha';
+
+export function createMisbahaPorts(): MisbahaPorts {
+  return {};
+}

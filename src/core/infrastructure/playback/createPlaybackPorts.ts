@@ -1,0 +1,5 @@
+import type { PlaybackPorts } from '../../application/ports/playback';
+
+export function createPlaybackPorts(): PlaybackPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PrayerPorts } from '../../application/ports/prayer';
+
+export function createPrayerPorts(): PrayerPorts {
+  return {};
+}

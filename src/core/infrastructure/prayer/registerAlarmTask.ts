@@ -1,0 +1,3 @@
+import type { Services } from '../createServices';
+
+export function registerAlarmTask(_services: Services): void {}

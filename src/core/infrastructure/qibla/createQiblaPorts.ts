@@ -1,0 +1,5 @@
+import type { QiblaPorts } from '../../application/ports/qibla';
+
+export function createQiblaPorts(): QiblaPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecitationPorts } from '../../application/ports/recitation';
+
+export function createRecitationPorts(): RecitationPorts {
+  return {};
+}

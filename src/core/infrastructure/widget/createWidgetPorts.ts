@@ -1,0 +1,5 @@
+import type { WidgetPorts } from '../../application/ports/widget';
+
+export function createWidgetPorts(): WidgetPorts {
+  return {};
+}

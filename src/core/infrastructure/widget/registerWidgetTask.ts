@@ -1,0 +1,3 @@
+import type { Services } from '../createServices';
+
+export function registerWidgetTask(_services: Services): void {}

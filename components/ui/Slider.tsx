@@ -1,0 +1,30 @@
+import NativeSlider, { type SliderProps as NativeSliderProps } from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '@/providers/LanguageProvider';
+import { useTheme } from '@/providers/ThemeProvider';
+
+interface SliderProps extends Omit<NativeSliderProps, 'style' | 'inverted' | 'ref'> {
+  accessibilityLabel: string;
+  /** The direction in which values grow. Defaults to the interface direction. */
+  direction?: 'ltr' | 'rtl';
+}
+
+export function Slider({ direction, ...props }: SliderProps): ReactNode {
+  const { colors } = useTheme();
+  const locale = useLocale();
+  return (
+    <View style={{ direction: 'ltr' }}>
+      <NativeSlider
+        inverted={(direction ?? locale.direction) === 'rtl'}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.accent}
+        style={{ height: 44 }}
+        tapToSeek
+        {...props}
+      />
+    </View>
+  );
+}

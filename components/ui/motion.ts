@@ -1,0 +1,13 @@
+import type { WithSpringConfig } from 'react-native-reanimated';
+
+function createSpring(durationMs: number): WithSpringConfig {
+  // Reanimated's `duration` is perceptual: the spring comes to rest after 1.5 times as long.
+  return { duration: durationMs / 1.5, dampingRatio: 1, overshootClamping: true };
+}
+
+/** Springs with no overshoot. Reanimated skips them when the phone asks for reduced motion. */
+export const SPRINGS = {
+  sheet: { open: createSpring(240), close: createSpring(160) },
+  dialog: { open: createSpring(200), close: createSpring(140) },
+  pageTurn: createSpring(380),
+};

@@ -1,0 +1,18 @@
+/* React Native resolves left and right text alignment against the layout direction. */
+.text-left.text-left {
+  text-align: start;
+}
+
+.text-right.text-right {
+  text-align: end;
+}
+
+/* A phone has no text selection on labels, focus outline or scroll gutter. */
+body {
+  user-select: none;
+}
+
+* {
+  outline: none;
+  scrollbar-width: none;
+}

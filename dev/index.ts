@@ -1,0 +1,19 @@
+import './sampleData';
+
+import { registerApp } from '@/AppRoot';
+import { registerDeviceTasks } from '@/registerDeviceTasks';
+
+import { exposeDevBridge } from './controls/devBridge';
+import { DevWrapper } from './controls/DevWrapper';
+import { createDevServices } from './createDevServices';
+import { IS_BROWSER } from './isBrowser';
+
+const services = createDevServices();
+
+if (IS_BROWSER) {
+  require('./browser/preview.css');
+  exposeDevBridge(services);
+} else {
+  registerDeviceTasks(services);
+}
+registerApp(services, DevWrapper);

@@ -1,0 +1,8 @@
+const { createMetroConfig } = require('../scripts/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
+
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,6 @@
+import './library';
+import './khatma';
+import './recitation';
+import './words';
+import './prayer';
+import './adhkar';

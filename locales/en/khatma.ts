@@ -1,0 +1,1 @@
+export const khatma = {} as const;

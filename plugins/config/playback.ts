@@ -1,0 +1,3 @@
+import type { FeatureConfig } from './types';
+
+export const PLAYBACK_CONFIG: FeatureConfig = { plugins: [] };

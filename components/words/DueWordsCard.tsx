@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useCardCounts } from '@/hooks/words/wordCardQueries';
+
+import { MyWordsLink } from './MyWordsLink';
+
+/** Home's reminder. It draws nothing while no card is due. */
 export function DueWordsCard(): ReactNode {
-  return null;
+  return useCardCounts().data?.dueCount ? <MyWordsLink /> : null;
 }

@@ -10,5 +10,5 @@ CREATE TABLE word_card (
   lapses INTEGER NOT NULL DEFAULT 0,
   UNIQUE (surah, ayah, word_index)
 ) STRICT;
-CREATE INDEX word_card_by_due_date ON word_card (due_date);
+CREATE INDEX word_card_by_due_date ON word_card (due_date, surah, ayah, word_index);
 `;

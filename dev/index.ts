@@ -3,6 +3,7 @@ import './sampleData';
 import { registerApp } from '@/AppRoot';
 import { registerDeviceTasks } from '@/registerDeviceTasks';
 
+import { prepareBrowser } from './browser/prepareBrowser';
 import { exposeDevBridge } from './controls/devBridge';
 import { DevWrapper } from './controls/DevWrapper';
 import { createDevServices } from './createDevServices';
@@ -11,7 +12,7 @@ import { IS_BROWSER } from './isBrowser';
 const services = createDevServices();
 
 if (IS_BROWSER) {
-  require('./browser/preview.css');
+  prepareBrowser();
   exposeDevBridge(services);
 } else {
   registerDeviceTasks(services);

@@ -5,11 +5,11 @@ import { calculateNaturalPageHeight } from '@/src/core/domain/mushaf/layoutPage'
 
 import { MushafPage, type MushafPageProps } from './MushafPage';
 
-export const MAX_PAGE_WIDTH = 820;
-export const PAGE_MARGIN = 4;
+const MAX_PAGE_WIDTH = 820;
+const PAGE_MARGIN = 4;
 
 /** Fifteen lines in less height would be too small to read. */
-const MIN_FITTED_HEIGHT = 380;
+export const MIN_FITTED_HEIGHT = 380;
 
 export function calculatePageWidth(availableWidth: number): number {
   return Math.min(availableWidth, MAX_PAGE_WIDTH) - 2 * PAGE_MARGIN;

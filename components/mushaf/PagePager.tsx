@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { SPRINGS } from '@/components/ui/motion';
+import { PAGE_TURN_DURATION_MS, SPRINGS } from '@/components/ui/motion';
 import { PAGE_COUNT } from '@/src/core/domain/quran/constants';
 
 /** A release counts as if the finger had kept its speed for this long. */
@@ -61,12 +61,23 @@ export function PagePager({ page, width, onPageChange, renderPage }: PagePagerPr
     position.set(distance === 1 ? withSpring(page, SPRINGS.pageTurn) : page);
   }, [page, position, targetPage]);
 
+  // Creating a page's 150 native views would stall the slide, so the new neighbour waits until it has ended.
+  const [settledPage, setSettledPage] = useState(page);
+  if (Math.abs(page - settledPage) > 1) setSettledPage(page);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledPage(page), PAGE_TURN_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [page]);
+
   const swipe = Gesture.Pan()
     .withTestId('page-swipe')
     .enabled(onPageChange !== undefined)
     .activeOffsetX([-12, 12])
     .failOffsetY([-24, 24])
-    .onStart(() => dragStartPosition.set(position.get()))
+    .onStart(() => {
+      dragStartPosition.set(position.get());
+      scheduleOnRN(setSettledPage, targetPage.get());
+    })
     .onUpdate(({ translationX }) => {
       position.set(
         clamp(
@@ -84,7 +95,7 @@ export function PagePager({ page, width, onPageChange, renderPage }: PagePagerPr
       if (onPageChange) scheduleOnRN(onPageChange, nextPage);
     });
 
-  const mountedPages = [page - 1, page, page + 1].filter(
+  const mountedPages = [settledPage - 1, settledPage, settledPage + 1].filter(
     (candidate) => candidate >= 1 && candidate <= PAGE_COUNT,
   );
   return (

@@ -34,7 +34,7 @@ export function SurahName({
             fontFamily: SURAH_NAME_FONT,
             fontSize: size,
             lineHeight: size * 1.5,
-            paddingHorizontal: size * 0.07,
+            paddingHorizontal: size * 0.1,
             color: colors[color],
             includeFontPadding: false,
           }}

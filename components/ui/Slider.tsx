@@ -14,10 +14,12 @@ interface SliderProps extends Omit<NativeSliderProps, 'style' | 'inverted' | 're
 export function Slider({ direction, ...props }: SliderProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
+  const trackDirection = direction ?? locale.direction;
   return (
     <View style={{ direction: 'ltr' }}>
       <NativeSlider
-        inverted={(direction ?? locale.direction) === 'rtl'}
+        inverted={trackDirection === 'rtl'}
+        testID={`slider-${trackDirection}`}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.accent}

@@ -1,5 +1,7 @@
 import type { WithSpringConfig } from 'react-native-reanimated';
 
+export const PAGE_TURN_DURATION_MS = 380;
+
 function createSpring(durationMs: number): WithSpringConfig {
   // Reanimated's `duration` is perceptual: the spring comes to rest after 1.5 times as long.
   return { duration: durationMs / 1.5, dampingRatio: 1, overshootClamping: true };
@@ -9,5 +11,5 @@ function createSpring(durationMs: number): WithSpringConfig {
 export const SPRINGS = {
   sheet: { open: createSpring(240), close: createSpring(160) },
   dialog: { open: createSpring(200), close: createSpring(140) },
-  pageTurn: createSpring(380),
+  pageTurn: createSpring(PAGE_TURN_DURATION_MS),
 };

@@ -16,3 +16,8 @@ body {
   outline: none;
   scrollbar-width: none;
 }
+
+/* The slider's browser build inverts its values but not its drawing. */
+[data-testid='slider-rtl'] {
+  direction: rtl;
+}

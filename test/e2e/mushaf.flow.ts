@@ -21,10 +21,18 @@ test('a reader turns a page, bookmarks an ayah and finds both after a relaunch',
 test('scrolling moves the position, and switching modes keeps it', async ({ app }) => {
   await app.launch('/reader?page=300');
   await app.getControl('Scroll continuously').click();
-  await expect(app.page.getByTestId('mushaf-page-300')).toBeInViewport({ ratio: 0.9 });
+  await expect(app.page.getByTestId('page-scroller').getByTestId('mushaf-page-300')).toBeInViewport({
+    ratio: 0.9,
+  });
 
   await app.page.mouse.move(200, 400);
-  await app.page.mouse.wheel(0, 1420);
+  for (let step = 0; step < 10; step += 1) {
+    await app.page.mouse.wheel(0, 142);
+    await app.page.waitForTimeout(50);
+  }
+  await expect
+    .poll(() => app.page.evaluate(() => devBridge.services.repositories.readingPosition.getPosition()))
+    .toMatchObject({ page: 302 });
   await expect(app.getControl('Turn pages')).toBeHidden();
   await app.page.mouse.click(200, 400);
   await app.getControl('Turn pages').click();

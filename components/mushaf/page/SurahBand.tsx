@@ -85,7 +85,7 @@ export const SurahBand = memo(function SurahBand({
         ))}
       </Svg>
       <View>
-        <SurahName surah={surah} size={Math.min(height * 0.66, width * 0.075)} color="ink" hasSurahWord />
+        <SurahName surah={surah} size={Math.min(height * 0.7, width * 0.08)} color="ink" hasSurahWord />
       </View>
     </View>
   );

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { PAGE_COUNT } from '@/src/core/domain/quran/constants';
 
 const PAGES = Array.from({ length: PAGE_COUNT }, (_, index) => index + 1);
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 50, minimumViewTime: 250 };
 
 interface PageScrollerProps {
   page: number;
@@ -12,33 +12,24 @@ interface PageScrollerProps {
   renderPage(page: number): ReactNode;
 }
 
-/** The continuous mode. The current page is the one under the middle of the viewport. */
+/** The continuous mode. The current page is the one that covers half of the viewport. */
 export function PageScroller({ page, onPageChange, renderPage }: PageScrollerProps): ReactNode {
   const listRef = useRef<FlashListRef<number>>(null);
   const [initialPage] = useState(page);
   const visiblePage = useRef(page);
-  // A programmatic scroll passes estimated offsets, which are not the user's position.
-  const isSettled = useRef(false);
 
   useEffect(() => {
     if (page === visiblePage.current) return;
     const isAdjacent = Math.abs(page - visiblePage.current) === 1;
     visiblePage.current = page;
-    isSettled.current = false;
-    void listRef.current?.scrollToIndex({ index: page - 1, animated: isAdjacent }).then(() => {
-      isSettled.current = true;
-    });
+    void listRef.current?.scrollToIndex({ index: page - 1, animated: isAdjacent });
   }, [page]);
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const list = listRef.current;
-    if (!list || !isSettled.current) return;
-    const middleY = nativeEvent.contentOffset.y + nativeEvent.layoutMeasurement.height / 2;
-    let index = list.getFirstVisibleIndex();
-    while ((list.getLayout(index + 1)?.y ?? Infinity) <= middleY) index += 1;
-    if (index < 0 || PAGES[index] === visiblePage.current) return;
-    visiblePage.current = PAGES[index];
-    onPageChange(PAGES[index]);
+  function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<number>[] }): void {
+    const viewablePages = viewableItems.map(({ item }) => item);
+    if (viewablePages.length === 0 || viewablePages.includes(visiblePage.current)) return;
+    visiblePage.current = viewablePages[0];
+    onPageChange(viewablePages[0]);
   }
 
   return (
@@ -50,10 +41,8 @@ export function PageScroller({ page, onPageChange, renderPage }: PageScrollerPro
       initialScrollIndex={initialPage - 1}
       drawDistance={600}
       showsVerticalScrollIndicator={false}
-      onLoad={() => {
-        isSettled.current = true;
-      }}
-      onScroll={handleScroll}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={handleViewableItemsChanged}
       renderItem={({ item }) => <>{renderPage(item)}</>}
     />
   );

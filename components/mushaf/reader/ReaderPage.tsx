@@ -7,7 +7,7 @@ import type { WordStateResolver } from '@/src/core/domain/mushaf/types';
 import { isSameAyah } from '@/src/core/domain/quran/references';
 import type { AyahReference } from '@/src/core/domain/quran/types';
 
-import { calculatePageWidth, FittedMushafPage } from '../FittedMushafPage';
+import { calculatePageWidth, MIN_FITTED_HEIGHT } from '../FittedMushafPage';
 import { MushafPage } from '../MushafPage';
 import { ReflowedPage } from '../ReflowedPage';
 import { FOOTER_HEIGHT, HEADER_HEIGHT, PageFooter, PageHeader } from './pageMargins';
@@ -50,19 +50,8 @@ export const ReaderPage = memo(function ReaderPage({
   const pageWidth = calculatePageWidth(width);
   const shared = { page, getWordState, onPress, onSelectAyah };
 
-  function renderBody(): ReactNode {
-    if (height === undefined) {
-      if (pageStyle === 'text') return <ReflowedPage {...shared} width={pageWidth} />;
-      return <MushafPage {...shared} width={pageWidth} height={calculateNaturalPageHeight(pageWidth)} />;
-    }
-    const bodyHeight = hasMargins ? height - HEADER_HEIGHT - FOOTER_HEIGHT : height;
-    if (pageStyle === 'print') return <FittedMushafPage {...shared} width={width} height={bodyHeight} />;
-    return (
-      <ScrollView style={{ height: bodyHeight }}>
-        <ReflowedPage {...shared} width={pageWidth} />
-      </ScrollView>
-    );
-  }
+  const bodyHeight = (height ?? 0) - (hasMargins ? HEADER_HEIGHT + FOOTER_HEIGHT : 0);
+  const isFitted = pageStyle === 'print' && bodyHeight >= MIN_FITTED_HEIGHT;
 
   function renderMargin(content: ReactNode): ReactNode {
     return (
@@ -72,11 +61,20 @@ export const ReaderPage = memo(function ReaderPage({
     );
   }
 
-  return (
+  const content = (
     <View className="items-center">
       {hasMargins && renderMargin(<PageHeader page={page} />)}
-      {renderBody()}
+      {pageStyle === 'text' ? (
+        <ReflowedPage {...shared} width={pageWidth} />
+      ) : (
+        <MushafPage
+          {...shared}
+          width={pageWidth}
+          height={isFitted ? bodyHeight : calculateNaturalPageHeight(pageWidth)}
+        />
+      )}
       {hasMargins && renderMargin(<PageFooter page={page} />)}
     </View>
   );
+  return height === undefined || isFitted ? content : <ScrollView style={{ height }}>{content}</ScrollView>;
 });

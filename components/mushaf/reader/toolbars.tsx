@@ -33,7 +33,7 @@ export function TopToolbar({
   const isPaged = usePreference('readMode') === 'paged';
   const isPrint = usePreference('pageStyle') === 'print';
   const isLargeText = useLargeText();
-  const { surahs, juz } = describePage(page);
+  const { surahs } = describePage(page);
   return (
     <View className={`top-0 ${BAR_CLASSES}`} style={{ height: HEADER_HEIGHT - 2, boxShadow: SHADOWS.card }}>
       <IconButton icon="arrow-left" variant="plain" accessibilityLabel={t('common.back')} onPress={goBack} />
@@ -45,11 +45,6 @@ export function TopToolbar({
         <Text weight="semibold" maxScale={1.2} numberOfLines={1} className="shrink">
           {formatter.formatSurahName(surahs[0])}
         </Text>
-        {!isLargeText && (
-          <Text size={13} color="muted" maxScale={1.2} numberOfLines={1}>
-            {t('common.juz', { juz })}
-          </Text>
-        )}
         <Icon name="chevron-down" size={16} color="muted" />
       </Touchable>
       <IconButton

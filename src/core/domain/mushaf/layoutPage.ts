@@ -7,9 +7,12 @@ const PAGE_WIDTH_EM = 16.8;
 const LINE_WIDTH_EM = 16.1;
 const CENTERED_WORD_GAP_EM = 0.12;
 /** Below this pitch the marks of adjacent lines touch. */
-const MIN_LINE_PITCH_EM = 1.66;
+const MIN_LINE_PITCH_EM = 1.62;
 const MAX_LINE_PITCH_EM = 2.1;
 const NATURAL_LINE_PITCH_EM = 1.8;
+/** Pause marks rise above the first line, and tails drop below the last. */
+const TOP_MARGIN_EM = 0.45;
+const BOTTOM_MARGIN_EM = 0.15;
 const OPENING_PAGE_COUNT = 2;
 
 export interface Rectangle {
@@ -36,9 +39,13 @@ export interface PageLayout {
   frame: Rectangle | null;
 }
 
+function calculatePageHeightEm(linePitchEm: number): number {
+  return TOP_MARGIN_EM + LINES_PER_PAGE * linePitchEm + BOTTOM_MARGIN_EM;
+}
+
 /** Returns the height at which a page of `width` has the proportions of the print. */
 export function calculateNaturalPageHeight(width: number): number {
-  return Math.round((width / PAGE_WIDTH_EM) * NATURAL_LINE_PITCH_EM * LINES_PER_PAGE);
+  return Math.round((width / PAGE_WIDTH_EM) * calculatePageHeightEm(NATURAL_LINE_PITCH_EM));
 }
 
 function layoutWords(line: PageLine, bounds: Rectangle, fontSize: number): WordBox[] {
@@ -61,11 +68,15 @@ export function layoutPage(
   { page, lines }: PageContent,
   size: { width: number; height: number },
 ): PageLayout {
-  const fontSize = Math.min(size.width / PAGE_WIDTH_EM, size.height / (LINES_PER_PAGE * MIN_LINE_PITCH_EM));
-  const pitch = Math.min(size.height / LINES_PER_PAGE, fontSize * MAX_LINE_PITCH_EM);
+  const fontSize = Math.min(
+    size.width / PAGE_WIDTH_EM,
+    size.height / calculatePageHeightEm(MIN_LINE_PITCH_EM),
+  );
+  const textHeight = size.height - (TOP_MARGIN_EM + BOTTOM_MARGIN_EM) * fontSize;
+  const pitch = Math.min(textHeight / LINES_PER_PAGE, fontSize * MAX_LINE_PITCH_EM);
   const width = fontSize * LINE_WIDTH_EM;
   const left = (size.width - width) / 2;
-  const firstTop = (size.height - pitch * lines.length) / 2;
+  const firstTop = TOP_MARGIN_EM * fontSize + (textHeight - pitch * lines.length) / 2;
 
   const frameHeight = pitch * (lines.length + 5);
   return {

@@ -1,0 +1,3 @@
+import type { NativeProject } from './NativeProject';
+
+export function assertAdhan(_project: NativeProject): void {}

@@ -1,0 +1,3 @@
+import type { NativeProject } from './NativeProject';
+
+export function assertBackup(_project: NativeProject): void {}

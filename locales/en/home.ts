@@ -1,1 +1,5 @@
-export const home = {} as const;
+export const home = {
+  greeting: 'Assalamu alaykum',
+  date: '{{weekday}}, {{hijriDate}}',
+  search: 'Search the Quran',
+} as const;

@@ -1,1 +1,38 @@
-export const widgets = {} as const;
+export const widgets = {
+  introduction: 'Keep the day’s prayers, your page and your recitation one tap away.',
+  prayer: {
+    name: 'Prayer times',
+    description: 'The next prayer and the day’s times.',
+    emptyHeadline: 'Set your location',
+    emptyDetail: 'Tap to see your prayer times.',
+    expiredHeadline: 'Open to update',
+    expiredDetail: 'Tap to load this week’s times.',
+  },
+  reading: {
+    name: 'Reading',
+    description: 'Your last page and today’s khatma portion.',
+    emptyHeadline: 'Start reading',
+    emptyDetail: 'Tap to open the Mushaf.',
+    portionPages: 'Today: pp. {{firstPage}}–{{lastPage}}',
+    portionPage: 'Today: page {{firstPage}}',
+    portionDone: 'Today’s portion done',
+  },
+  listening: {
+    name: 'Listening',
+    description: 'Resume the recitation where you stopped.',
+    emptyHeadline: 'Start listening',
+    emptyDetail: 'Tap to choose a reciter.',
+    resume: 'Tap to resume',
+  },
+  add: 'Add',
+  addLabel: 'Add the {{name}} widget',
+  addFailed: 'Your home screen cannot add widgets from here. Follow the steps on this page.',
+  stepsTitle: 'How to add one',
+  steps: {
+    hold: 'Touch and hold an empty area of your home screen.',
+    openIos: 'Tap Edit, then Add Widget, or tap the plus button.',
+    openAndroid: 'Tap Widgets.',
+    choose: 'Find Quran Companion and choose a widget.',
+  },
+  freshness: 'Widgets follow the app’s language and theme. Open the app once a week to keep them up to date.',
+} as const;

@@ -1,16 +1,25 @@
 import type { SqlDatabase } from '../../application/ports/database';
 import { bookmarkSchema, type Bookmark } from '../../domain/library/bookmark';
+import type { LibrarySort, ListOptions } from '../../domain/library/types';
 import type { AyahReference } from '../../domain/quran/types';
 
 const SELECT_BOOKMARKS = 'SELECT id, surah, ayah, created_at AS createdAt FROM bookmark';
 
+const ORDERS: Record<LibrarySort, string> = { date: 'created_at DESC, id DESC', mushaf: 'surah, ayah' };
+
 export class BookmarkRepository {
   constructor(private readonly database: SqlDatabase) {}
 
-  async listBookmarks(): Promise<Bookmark[]> {
-    return bookmarkSchema
-      .array()
-      .parse(await this.database.getAll(`${SELECT_BOOKMARKS} ORDER BY created_at DESC`));
+  async listRecords({ sort, offset, limit }: ListOptions): Promise<Bookmark[]> {
+    const sql = `${SELECT_BOOKMARKS} ORDER BY ${ORDERS[sort]} LIMIT ? OFFSET ?`;
+    return bookmarkSchema.array().parse(await this.database.getAll(sql, [limit, offset]));
+  }
+
+  async countRecords(): Promise<number> {
+    const [{ count }] = await this.database.getAll<{ count: number }>(
+      'SELECT count(*) AS count FROM bookmark',
+    );
+    return count;
   }
 
   async findBookmark({ surah, ayah }: AyahReference): Promise<Bookmark | null> {
@@ -29,7 +38,8 @@ export class BookmarkRepository {
     );
   }
 
-  async deleteBookmark(id: string): Promise<void> {
-    await this.database.run('DELETE FROM bookmark WHERE id = ?', [id]);
+  /** Returns false when there was no such bookmark. */
+  async deleteBookmark(id: string): Promise<boolean> {
+    return (await this.database.run('DELETE FROM bookmark WHERE id = ?', [id])) > 0;
   }
 }

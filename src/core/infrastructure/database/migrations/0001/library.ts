@@ -6,7 +6,7 @@ CREATE TABLE bookmark (
   created_at INTEGER NOT NULL,
   UNIQUE (surah, ayah)
 ) STRICT;
-CREATE INDEX bookmark_by_date ON bookmark (created_at);
+CREATE INDEX bookmark_by_date ON bookmark (created_at, id);
 
 CREATE TABLE reflection (
   id TEXT PRIMARY KEY,
@@ -16,8 +16,8 @@ CREATE TABLE reflection (
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX reflection_by_date ON reflection (updated_at);
-CREATE INDEX reflection_by_ayah ON reflection (surah, ayah);
+CREATE INDEX reflection_by_date ON reflection (updated_at, id);
+CREATE INDEX reflection_by_ayah ON reflection (surah, ayah, updated_at DESC, id DESC);
 
 CREATE TABLE ribbon (
   kind TEXT PRIMARY KEY CHECK (kind IN ('wird', 'memorisation', 'review', 'recitation')),

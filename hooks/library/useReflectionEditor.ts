@@ -1,0 +1,87 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useCallback, useId, useState } from 'react';
+
+import { goBack } from '@/hooks/goBack';
+import { useFeedback } from '@/providers/FeedbackProvider';
+import { useLocale } from '@/providers/LanguageProvider';
+import { useServices } from '@/providers/ServicesProvider';
+import { useStore } from '@/providers/useStore';
+import { ReflectionAutosaver, type AutosaveState } from '@/src/core/application/library/ReflectionAutosaver';
+import type { Reflection } from '@/src/core/domain/library/reflection';
+
+import type { ReflectionParameters } from './reflectionLinks';
+import { REFLECTIONS_QUERY_ROOT, useDeleteReflection } from './useReflections';
+
+/** Loads the reflection that an editor starts from, once per visit. It is null for an unknown id. */
+export function useInitialReflection(parameters: ReflectionParameters): UseQueryResult<Reflection | null> {
+  const { repositories, clock, createId } = useServices();
+  return useQuery({
+    queryKey: ['initialReflection', useId(), parameters],
+    staleTime: 'static',
+    gcTime: 0,
+    queryFn: async () => {
+      if ('id' in parameters) return repositories.reflections.findReflection(parameters.id);
+      const now = clock.getTime();
+      return { ...parameters.ayah, id: createId(), body: '', createdAt: now, updatedAt: now };
+    },
+  });
+}
+
+function useLeaveConfirmation(isRequired: boolean): void {
+  const { t } = useLocale();
+  const { requestConfirmation } = useFeedback();
+  const navigation = useNavigation();
+  usePreventRemove(isRequired, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('library.editor.leave.title'),
+      message: t('library.editor.leave.message'),
+      confirmLabel: t('library.editor.leave.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
+interface ReflectionEditor extends AutosaveState {
+  setBody(body: string): void;
+  retrySave(): void;
+  deleteAndClose(): Promise<void>;
+}
+
+export function useReflectionEditor(initialReflection: Reflection): ReflectionEditor {
+  const { repositories, clock } = useServices();
+  const queryClient = useQueryClient();
+  const deleteReflection = useDeleteReflection();
+  const [autosaver] = useState(
+    () => new ReflectionAutosaver(initialReflection, repositories.reflections, clock),
+  );
+  const state = useStore(autosaver.store, (current) => current);
+
+  useLeaveConfirmation(state.hasSaveFailed);
+
+  // The lists behind the editor refresh when it loses focus, not on every keystroke.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        void autosaver
+          .waitForWrites()
+          .then(() => queryClient.invalidateQueries({ queryKey: [REFLECTIONS_QUERY_ROOT] }));
+      },
+      [autosaver, queryClient],
+    ),
+  );
+
+  async function deleteAndClose(): Promise<void> {
+    await autosaver.waitForWrites();
+    if (await deleteReflection(state.reflection)) goBack();
+  }
+
+  return {
+    ...state,
+    setBody: (body) => autosaver.setBody(body),
+    retrySave: () => void autosaver.saveChanges(),
+    deleteAndClose,
+  };
+}

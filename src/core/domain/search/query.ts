@@ -1,0 +1,13 @@
+import { normalizeText } from '../text/normalizeText';
+
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 1000;
+
+export type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
+
+/** Marks, spaces and punctuation do not count towards the minimum length. */
+export function getQueryStatus(query: string): QueryStatus {
+  if (query.length > MAX_QUERY_LENGTH) return 'tooLong';
+  if (query.trim() === '') return 'empty';
+  return normalizeText(query).length < MIN_QUERY_LENGTH ? 'tooShort' : 'valid';
+}

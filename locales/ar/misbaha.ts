@@ -1,4 +1,43 @@
 import type { misbaha as english } from '../en/misbaha';
 import type { ArabicTranslation } from '../types';
 
-export const misbaha: ArabicTranslation<typeof english> = {};
+export const misbaha: ArabicTranslation<typeof english> = {
+  title: 'المسبحة',
+  hint: 'اسحب حبّة إلى اليسار أو انقر',
+  counter: 'عدّاد التسبيح',
+  counterHint: 'يعدّ حبّة واحدة',
+  spokenCount: '{{current}} من {{target}}',
+  ofTarget: 'من {{target}}',
+  targetReached: 'اكتمل العدد',
+  roundCount_zero: 'لا دورات',
+  roundCount_one: 'دورة واحدة',
+  roundCount_two: 'دورتان',
+  roundCount_few: '{{count}} دورات',
+  roundCount_many: '{{count}} دورة',
+  roundCount_other: '{{count}} دورة',
+  total: 'المجموع {{total}}',
+  reset: 'تصفير العدّاد',
+  wasReset: 'تم تصفير العدّاد',
+  mute: 'كتم صوت الحبّات',
+  unmute: 'تشغيل صوت الحبّات',
+  sceneFailed: 'يتعذّر عرض الحبّات المجسّمة الآن. انقر أو اسحب هنا لمتابعة العدّ.',
+  target: {
+    label: 'العدد المطلوب',
+    custom: 'مخصّص',
+    title: 'عدد مخصّص',
+    field: 'عدد الحبّات في الدورة',
+    invalid: 'أدخل عددًا صحيحًا من 1 إلى {{max}}.',
+    submit: 'اعتماد العدد',
+  },
+  cabinet: { title: 'خزانة المسابح', subtitle: 'اختر مسبحتك', open: 'افتح الخزانة' },
+  styles: {
+    amber: { name: 'كهرمان', description: 'بيضاوي، دافئ الصوت' },
+    oliveWood: { name: 'خشب الزيتون', description: 'برميلي، هادئ الصوت' },
+    onyx: { name: 'جَزْع أسود', description: 'مضلّع، حادّ النقرة' },
+    pearl: { name: 'لؤلؤ', description: 'مستدير، رقيق الصوت' },
+    turquoise: { name: 'فيروز', description: 'معرَّق، مكتوم النقرة' },
+    carnelian: { name: 'عقيق', description: 'مغزلي، صافي الصوت' },
+    lapis: { name: 'لازورد', description: 'مذهَّب، عميق الصوت' },
+    jade: { name: 'يَشْم', description: 'محفور، رنّان' },
+  },
+};

@@ -1,5 +1,6 @@
+import { ExpoBeadSoundPool } from './ExpoBeadSoundPool';
 import type { MisbahaPorts } from '../../application/ports/misbaha';
 
 export function createMisbahaPorts(): MisbahaPorts {
-  return {};
+  return { loadBeadSounds: (material) => new ExpoBeadSoundPool(material) };
 }

@@ -1,5 +1,6 @@
+import { expoCompass } from './expoCompass';
 import type { QiblaPorts } from '../../application/ports/qibla';
 
 export function createQiblaPorts(): QiblaPorts {
-  return {};
+  return { compass: expoCompass };
 }

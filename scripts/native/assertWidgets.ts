@@ -18,7 +18,9 @@ function getProviderPath(name: string): string {
 function assertAndroidWidget(project: NativeProject, name: string): void {
   assertContains(project, NativeProject.ANDROID_MANIFEST, `<receiver android:name=".widget.${name}"`);
   assertContains(project, getProviderPath(name), '<appwidget-provider');
-  const hasClass = project.listFiles('android/app/src/main/java').some((file) => file.endsWith(`${name}.java`));
+  const hasClass = project
+    .listFiles('android/app/src/main/java')
+    .some((file) => file.endsWith(`${name}.java`));
   assert.ok(hasClass, `the Android project must have ${name}.java`);
 }
 

@@ -8,6 +8,8 @@ CREATE TABLE khatma_plan (
   pages_per_day INTEGER NOT NULL,
   current_page INTEGER NOT NULL,
   last_done_date TEXT,
-  status TEXT NOT NULL CHECK (status IN ('active', 'paused', 'completed'))
+  portion_start_page INTEGER NOT NULL,
+  status TEXT NOT NULL CHECK (status IN ('active', 'paused', 'completed')),
+  status_date TEXT NOT NULL
 ) STRICT;
 `;

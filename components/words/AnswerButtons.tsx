@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -6,6 +6,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/constants/theme';
 import { useLocale } from '@/providers/LanguageProvider';
 import { ANSWERS, calculateIntervalDays, type Answer, type WordCard } from '@/src/core/domain/words/wordCard';
+
+/** The buttons replace Show word in the same position, so its double tap must not count as an answer. */
+const ENABLE_DELAY_MS = 250;
 
 const TONES: Record<Answer, { background: string; color: ColorToken }> = {
   again: { background: 'bg-warning-tint', color: 'warning' },
@@ -21,6 +24,13 @@ export function AnswerButtons({
   onAnswer(answer: Answer): void;
 }): ReactNode {
   const { t } = useLocale();
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View className="flex-row gap-2">
       {ANSWERS.map((answer) => {
@@ -31,6 +41,7 @@ export function AnswerButtons({
           <Touchable
             key={answer}
             accessibilityLabel={`${label}, ${interval}`}
+            disabled={!isEnabled}
             onPress={() => onAnswer(answer)}
             className={`flex-1 justify-center rounded-control px-1 py-2 ${background}`}
           >

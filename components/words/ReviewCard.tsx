@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,23 +25,19 @@ export function ReviewCard({ card, context, onAnswer }: ReviewCardProps): ReactN
   return (
     <>
       <View className="flex-1 overflow-hidden rounded-card border border-ink-placeholder bg-paper">
-        <ScrollView contentContainerClassName="grow px-4 pb-6 pt-2">
-          <View className="flex-row items-center gap-2 ps-1">
-            <Text size={14} weight="semibold" color="ornament" maxScale={1.4} className="flex-1">
-              {formatter.formatAyah(card)}
-            </Text>
-            <IconButton
-              icon="book-open"
-              variant="plain"
-              color="ornament"
-              accessibilityLabel={t('words.openInMushaf')}
-              onPress={() => openAyah(card, [card.wordIndex])}
-            />
-          </View>
-          <View className="grow justify-center">
-            <WordInContext context={context} isRevealed={isRevealed} />
-          </View>
-        </ScrollView>
+        <View className="flex-row items-center gap-2 pe-3 ps-5 pt-2">
+          <Text size={14} weight="semibold" color="ornament" maxScale={1.4} className="flex-1">
+            {formatter.formatAyah(card)}
+          </Text>
+          <IconButton
+            icon="book-open"
+            variant="plain"
+            color="ornament"
+            accessibilityLabel={t('words.openInMushaf')}
+            onPress={() => openAyah(card, [card.wordIndex])}
+          />
+        </View>
+        <WordInContext context={context} isRevealed={isRevealed} />
       </View>
       <Text size={14} color="muted" align="center" maxScale={1.3}>
         {t(isRevealed ? 'words.ratePrompt' : 'words.prompt')}

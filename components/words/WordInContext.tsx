@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/constants/theme';
+import { useElementSize } from '@/hooks/useElementSize';
 import { useLocale } from '@/providers/LanguageProvider';
 import { localizeDigits } from '@/src/core/domain/format/Formatter';
 import { convertToStandardUnicode } from '@/src/core/domain/quran/convertToStandardUnicode';
@@ -11,7 +11,7 @@ import type { ContextToken, WordContext } from '@/src/core/domain/words/getWordC
 
 function QuranText({ color, children }: { color: ColorToken; children: string }): ReactNode {
   return (
-    <Text typeface="quran" size={28} color={color} maxScale={1.4}>
+    <Text typeface="quran" size={28} color={color} maxScale={1.6}>
       {children}
     </Text>
   );
@@ -19,7 +19,6 @@ function QuranText({ color, children }: { color: ColorToken; children: string })
 
 function Token({ token }: { token: ContextToken }): ReactNode {
   if (token.type === 'word') return <QuranText color="ink">{token.text}</QuranText>;
-  if (token.type === 'omission') return <Icon name="more-horizontal" color="muted" />;
   // The Hafs font draws Arabic-Indic digits as the end-of-ayah marker.
   return <QuranText color="ornament">{localizeDigits(String(token.ayah), 'ar')}</QuranText>;
 }
@@ -28,7 +27,7 @@ function listWords(tokens: ContextToken[]): string[] {
   return tokens.flatMap((token) => (token.type === 'word' ? token.text : []));
 }
 
-/** The hidden word keeps its width, so that no line reflows when it appears. */
+/** A long ayah scrolls to its word. The hidden word keeps its width, so that no line reflows when it appears. */
 export function WordInContext({
   context,
   isRevealed,
@@ -37,33 +36,53 @@ export function WordInContext({
   isRevealed: boolean;
 }): ReactNode {
   const { t } = useLocale();
+  const scrollView = useRef<ScrollView>(null);
+  const [viewport, handleViewportLayout] = useElementSize();
+  const [wordCenterY, setWordCenterY] = useState(0);
   const { precedingTokens, word, followingTokens } = context;
   const spokenWords = [
     ...listWords(precedingTokens),
     isRevealed ? word : t('words.missingWord'),
     ...listWords(followingTokens),
   ];
+
+  useEffect(() => {
+    if (viewport)
+      scrollView.current?.scrollTo({ y: Math.max(wordCenterY - viewport.height / 2, 0), animated: false });
+  }, [viewport, wordCenterY]);
+
   return (
-    <View accessible accessibilityLabel={convertToStandardUnicode(spokenWords.join(' '))} aria-live="polite">
+    <ScrollView
+      ref={scrollView}
+      onLayout={handleViewportLayout}
+      contentContainerClassName="grow justify-center px-4 pb-6"
+    >
       <View
-        aria-hidden
-        className="flex-row flex-wrap items-center justify-center gap-x-2"
-        style={{ direction: 'rtl' }}
+        accessible
+        accessibilityLabel={convertToStandardUnicode(spokenWords.join(' '))}
+        aria-live="polite"
       >
-        {precedingTokens.map((token, index) => (
-          <Token key={index} token={token} />
-        ))}
         <View
-          className={`rounded-t-row border-b-2 border-accent px-2 ${isRevealed ? 'bg-ink-highlight' : 'bg-ornament-fill'}`}
+          aria-hidden
+          className="flex-row flex-wrap items-center justify-center gap-x-2"
+          style={{ direction: 'rtl' }}
         >
-          <View style={{ opacity: isRevealed ? 1 : 0 }}>
-            <QuranText color="ink">{word}</QuranText>
+          {precedingTokens.map((token, index) => (
+            <Token key={index} token={token} />
+          ))}
+          <View
+            onLayout={({ nativeEvent: { layout } }) => setWordCenterY(layout.y + layout.height / 2)}
+            className={`rounded-t-row border-b-2 border-accent px-2 ${isRevealed ? 'bg-ink-highlight' : 'bg-ornament-fill'}`}
+          >
+            <View style={{ opacity: isRevealed ? 1 : 0 }}>
+              <QuranText color="ink">{word}</QuranText>
+            </View>
           </View>
+          {followingTokens.map((token, index) => (
+            <Token key={index} token={token} />
+          ))}
         </View>
-        {followingTokens.map((token, index) => (
-          <Token key={index} token={token} />
-        ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }

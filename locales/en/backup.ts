@@ -1,1 +1,67 @@
-export const backup = {} as const;
+export const backup = {
+  title: 'Backup',
+  driveTitle: 'Google Drive',
+  driveIntroduction:
+    'Keep a copy of your library in your own Google Drive. The app can open only its own backup, never your other files.',
+  signIn: 'Sign in with Google',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out of Google?',
+  signOutMessage: 'Your library stays on this phone, and your backup stays in Drive.',
+  lastBackup: 'Last backup',
+  noBackupYet: 'None from this phone yet',
+  manualOnly: 'Nothing is sent until you tap Back up now.',
+  backUpNow: 'Back up now',
+  backedUp: 'Your library is backed up',
+  restore: 'Restore',
+  notConfigured:
+    'Google Drive backup is not available in this version. You can still export your library to a file.',
+  overwriteTitle: 'Replace the backup in Drive?',
+  overwriteMessage:
+    'Your Drive already holds a backup from {{time}}. Backing up now replaces it with what is on this phone. To get that library back instead, cancel and choose Restore.',
+  overwriteConfirm: 'Replace backup',
+  dateTime: '{{date}}, {{time}}',
+  fileTitle: 'Backup file',
+  exportFile: 'Export file',
+  importFile: 'Import file',
+  fileDescription:
+    'Needs no account. The file is not encrypted and holds your reflections and location, so keep it private.',
+  deviceOnlyTitle: 'Your library stays on this phone',
+  deviceOnlyMessage:
+    'Your library and downloads are left out of your phone’s own backups and transfers. Back up here before you change phones or remove the app.',
+  restoreTitle: 'Restore this backup?',
+  createdAt: 'Made on {{time}}',
+  inBackup: 'Backup',
+  onPhone: 'This phone',
+  countsLabel: '{{kind}}: {{backupCount}} in the backup, {{localCount}} on this phone',
+  kinds: {
+    bookmarks: 'Bookmarks',
+    reflections: 'Reflections',
+    ribbons: 'Ribbons',
+    khatmaPlans: 'Khatma plans',
+    wordCards: 'My words',
+    recitationSessions: 'Recitation results',
+    favourites: 'Favourite adhkar',
+  },
+  restoreWarning:
+    'The backup replaces all of these, along with your last page, misbaha and settings. This cannot be undone.',
+  restoreConfirm: 'Replace my library',
+  restored: 'Your library is restored',
+  failures: {
+    offline: 'Google could not be reached. Connect to the internet and try again.',
+    timeout: 'Google took too long to answer. Check your connection and try again.',
+    interrupted: 'The connection dropped partway. Nothing has changed. Please try again.',
+    signInFailed: 'Google did not complete the sign-in. Please try again.',
+    signedOut: 'Your Google sign-in has expired. Sign in again to continue.',
+    refused: 'Google Drive refused access. Try again, or sign out, sign in and allow access.',
+    driveFull: 'Your Google Drive is full. Free some space there, or export to a file.',
+    driveUnavailable: 'Google Drive is busy at the moment. Try again in a few minutes.',
+    noBackup: 'This Google account has no backup. If you used another account, sign out and choose that one.',
+    notBackup: 'This is not a Quran Companion backup. Choose a file that the app exported.',
+    truncated: 'This backup is cut off or unreadable. Your library has not changed. Try another copy.',
+    corrupt: 'This backup holds damaged records. Your library has not changed. Try another copy.',
+    newerVersion: 'This backup was made by a newer version of the app. Update the app, then restore it.',
+    tooLarge: 'This backup is larger than the limit of {{size}}. Your library has not changed.',
+    unexpected:
+      'That did not work. Your library has not changed. Check that your phone has free space, then try again.',
+  },
+} as const;

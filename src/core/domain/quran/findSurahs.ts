@@ -61,3 +61,9 @@ export function findSurahs(query: string): number[] {
   }
   return [];
 }
+
+/** Returns true when `query` is a whole name of a surah, not merely a part of one. */
+export function isSurahName(query: string): boolean {
+  const queryKey = createNameKey(query);
+  return getNameKeys().some((keys) => keys.includes(queryKey));
+}

@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'e
 import { useMemo, type ReactNode } from 'react';
 
 import { AdhanBanner } from '@/components/adhan/AdhanBanner';
+import { WidgetPublisher } from '@/components/widgets/WidgetPublisher';
 import { AdhanProvider } from '@/providers/AdhanProvider';
 import { DownloadProvider } from '@/providers/DownloadProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import { PlayerProvider } from '@/providers/PlayerProvider';
 import { useTheme } from '@/providers/ThemeProvider';
-import { WidgetProvider } from '@/providers/WidgetProvider';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -28,14 +28,13 @@ export default function RootLayout(): ReactNode {
         <DownloadProvider>
           <PlayerProvider>
             <AdhanProvider>
-              <WidgetProvider>
-                <Stack screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="(tabs)" />
-                  {/* The back swipe would compete with turning pages. */}
-                  <Stack.Screen name="reader" options={{ gestureEnabled: false }} />
-                </Stack>
-                <AdhanBanner />
-              </WidgetProvider>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+                {/* The back swipe would compete with turning pages. */}
+                <Stack.Screen name="reader" options={{ gestureEnabled: false }} />
+              </Stack>
+              <AdhanBanner />
+              <WidgetPublisher />
             </AdhanProvider>
           </PlayerProvider>
         </DownloadProvider>

@@ -1,5 +1,0 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-
-export function WidgetProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
-}

@@ -1,4 +1,66 @@
 import type { downloads as english } from '../en/downloads';
 import type { ArabicTranslation } from '../types';
 
-export const downloads: ArabicTranslation<typeof english> = {};
+export const downloads: ArabicTranslation<typeof english> = {
+  progress: '{{received}} من {{total}}',
+  pause: 'إيقاف مؤقت',
+  resume: 'استئناف',
+  status: {
+    queued: 'في قائمة الانتظار',
+    waitingForConnection: 'في انتظار الاتصال',
+    waitingForWifi: 'في انتظار شبكة واي فاي',
+    downloading: 'جارٍ التنزيل',
+    paused: 'متوقف مؤقتًا',
+    done: 'تم التنزيل',
+  },
+  failure: {
+    connection: 'انقطع الاتصال. أعد المحاولة.',
+    server: 'تعذّر على الخادم إرسال الملف. أعد المحاولة لاحقًا.',
+    corrupt: 'وصل الملف تالفًا. أعد المحاولة.',
+    storage: 'المساحة غير كافية. وفّر مساحة ثم أعد المحاولة.',
+  },
+  cellular: {
+    title: 'التنزيل ببيانات الجوّال؟',
+    message: 'لست متصلًا بشبكة واي فاي. يستهلك هذا التنزيل {{size}} من بيانات الجوّال.',
+    confirm: 'تنزيل {{size}}',
+    use: 'استخدام بيانات الجوّال',
+  },
+  noSpace: 'المساحة غير كافية. وفّر {{size}} على هاتفك ثم أعد المحاولة.',
+  deleteFailed: 'تعذّر الحذف. أعد المحاولة.',
+  deleteTitle: 'حذف {{name}}؟',
+  deleteMessage: 'يوفّر الحذف {{size}}، ويمكنك إعادة التنزيل متى شئت.',
+  deleteLabel: 'حذف {{name}}',
+  model: {
+    title: 'نموذج التسميع',
+    name: 'نموذج التسميع',
+    description: 'نزّله مرة واحدة ليتابع التطبيق تسميعك دون اتصال. صوتك لا يغادر هذا الهاتف.',
+    download: 'تنزيل النموذج ({{size}})',
+    updateTitle: 'يتوفر نموذج أحدث',
+    updateDescription: 'يمكنك متابعة التسميع بالنموذج الحالي أثناء التنزيل.',
+    update: 'تحديث النموذج ({{size}})',
+    issue: {
+      offline: 'يحتاج هذا التنزيل إلى اتصال بالإنترنت. اتصل مرة واحدة ثم سمّع دون اتصال.',
+      unavailable: 'تعذّر الوصول إلى خادم التنزيل.',
+      unconfigured: 'التنزيلات غير مهيّأة في هذا الإصدار من التطبيق.',
+      missing: 'لم يُنشر نموذج للتسميع بعد.',
+    },
+  },
+  storage: {
+    title: 'التخزين',
+    used: 'مساحة التنزيلات',
+    free: 'المتاح على هذا الهاتف {{size}}',
+    audio: 'التلاوات',
+    unfinished_zero: 'اكتملت التنزيلات',
+    unfinished_one: 'تنزيل لم يكتمل',
+    unfinished_two: 'تنزيلان لم يكتملا',
+    unfinished_few: '{{count}} تنزيلات لم تكتمل',
+    unfinished_many: '{{count}} تنزيلًا لم يكتمل',
+    unfinished_other: '{{count}} تنزيل لم يكتمل',
+    reciterAudio: 'تنزيلات {{name}}',
+    footer: 'حذف التنزيلات لا يمسّ علاماتك ولا تدبّراتك ولا تقدّمك.',
+    empty: {
+      title: 'لا توجد تنزيلات',
+      message: 'تظهر هنا التلاوات ونموذج التسميع بأحجامها بعد تنزيلها.',
+    },
+  },
+};

@@ -1,1 +1,60 @@
-export const downloads = {} as const;
+export const downloads = {
+  progress: '{{received}} of {{total}}',
+  pause: 'Pause',
+  resume: 'Resume',
+  status: {
+    queued: 'Queued',
+    waitingForConnection: 'Waiting for a connection',
+    waitingForWifi: 'Waiting for Wi-Fi',
+    downloading: 'Downloading',
+    paused: 'Paused',
+    done: 'Downloaded',
+  },
+  failure: {
+    connection: 'The connection dropped. Try again.',
+    server: 'The server could not send the file. Try again later.',
+    corrupt: 'The file arrived damaged. Try again.',
+    storage: 'Not enough space. Free some and try again.',
+  },
+  cellular: {
+    title: 'Download with mobile data?',
+    message: 'You are not on Wi-Fi. This download uses {{size}} of mobile data.',
+    confirm: 'Download {{size}}',
+    use: 'Use mobile data',
+  },
+  noSpace: 'Not enough space. Free {{size}} on your phone and try again.',
+  deleteFailed: 'That could not be deleted. Please try again.',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'This frees {{size}}. You can download it again at any time.',
+  deleteLabel: 'Delete {{name}}',
+  model: {
+    title: 'Recitation model',
+    name: 'the recitation model',
+    description:
+      'Download it once, and the app follows your recitation offline. Your voice never leaves this phone.',
+    download: 'Download model ({{size}})',
+    updateTitle: 'A newer model is available',
+    updateDescription: 'You can keep reciting with the current one while it downloads.',
+    update: 'Update model ({{size}})',
+    issue: {
+      offline: 'This download needs connection to the internet. Connect once, then recite offline.',
+      unavailable: 'The download server could not be reached.',
+      unconfigured: 'Downloads are not set up in this version of the app.',
+      missing: 'No recitation model has been published yet.',
+    },
+  },
+  storage: {
+    title: 'Storage',
+    used: 'Used by downloads',
+    free: '{{size}} free on this phone',
+    audio: 'Recitations',
+    unfinished_one: '{{count}} unfinished',
+    unfinished_other: '{{count}} unfinished',
+    reciterAudio: 'the downloads of {{name}}',
+    footer: 'Deleting downloads never touches your bookmarks, reflections or progress.',
+    empty: {
+      title: 'Nothing downloaded',
+      message: 'Recitations and the recitation model that you download are listed here with their sizes.',
+    },
+  },
+} as const;

@@ -1,5 +1,6 @@
+import { ExpoRecitationAudio } from './ExpoRecitationAudio';
 import type { PlaybackPorts } from '../../application/ports/playback';
 
 export function createPlaybackPorts(): PlaybackPorts {
-  return {};
+  return { recitationAudio: new ExpoRecitationAudio() };
 }

@@ -1,15 +1,14 @@
 export const DOWNLOAD_TABLES = `
-CREATE TABLE audio_download (
-  reciter_id TEXT NOT NULL,
-  surah INTEGER NOT NULL,
-  state TEXT NOT NULL CHECK (state IN ('queued', 'downloading', 'done', 'failed')),
-  bytes INTEGER NOT NULL,
-  PRIMARY KEY (reciter_id, surah)
+CREATE TABLE download (
+  id TEXT PRIMARY KEY,
+  state TEXT NOT NULL CHECK (state IN ('queued', 'done', 'failed')),
+  failure TEXT,
+  target_json TEXT NOT NULL,
+  recording_json TEXT
 ) STRICT;
 
-CREATE TABLE recitation_model (
-  version TEXT PRIMARY KEY,
-  size_bytes INTEGER NOT NULL,
-  state TEXT NOT NULL CHECK (state IN ('downloading', 'ready', 'failed'))
+CREATE TABLE media_cache (
+  key TEXT PRIMARY KEY,
+  json TEXT NOT NULL
 ) STRICT;
 `;

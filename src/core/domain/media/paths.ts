@@ -1,0 +1,1 @@
+export const DOWNLOADS_DIRECTORY_NAME = 'downloads';

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLocale } from '@/providers/LanguageProvider';
 
 import { LanguageChoices } from './LanguageChoices';
@@ -19,7 +20,7 @@ import { ThemeChoices } from './ThemeChoices';
 
 const STEPS = [
   { name: 'language', picture: <AppLogo size={112} />, body: <LanguageChoices /> },
-  { name: 'theme', picture: <IconBadge icon="mc:theme-light-dark" size={56} />, body: <ThemeChoices /> },
+  { name: 'theme', picture: <IconBadge icon="moon" size={56} />, body: <ThemeChoices /> },
   { name: 'location', picture: <IconBadge icon="map-pin" size={56} />, body: <LocationSetup /> },
   { name: 'alerts', picture: <IconBadge icon="bell" size={56} />, body: <AlertSetup /> },
 ] as const;
@@ -28,6 +29,7 @@ const STEPS = [
 export function OnboardingFlow({ onComplete }: { onComplete(): void }): ReactNode {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  const isLargeText = useLargeText();
   const [stepIndex, setStepIndex] = useState(0);
   const { name, picture, body } = STEPS[stepIndex];
   const title = t(`onboarding.${name}.title`);
@@ -51,11 +53,11 @@ export function OnboardingFlow({ onComplete }: { onComplete(): void }): ReactNod
       />
       <ScreenScrollView key={name}>
         <View className="items-center gap-2 px-4 pb-3 pt-4">
-          <View className="pb-2">{picture}</View>
+          {!isLargeText && <View className="pb-2">{picture}</View>}
           <Text role="heading" size={24} weight="bold" align="center" maxScale={1.4}>
             {title}
           </Text>
-          <Text color="muted" align="center" maxScale={1.6}>
+          <Text color="muted" align="center" maxScale={1.4}>
             {t(`onboarding.${name}.message`)}
           </Text>
         </View>

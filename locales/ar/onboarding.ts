@@ -7,8 +7,8 @@ export const onboarding: ArabicTranslation<typeof english> = {
   finish: 'ابدأ',
   progress: 'الخطوة {{step}} من {{total}}',
   language: {
-    title: 'أهلًا بك في رفيق القرآن',
-    message: 'اقرأ واحفظ وحافظ على صلاتك. مجانًا، بلا إعلانات ولا حساب.',
+    title: 'رفيق القرآن',
+    message: 'اقرأ القرآن واحفظه، وحافظ على صلاتك. تطبيق مجاني بلا إعلانات ولا حساب.',
     prompt: 'اختر لغتك',
   },
   theme: {

@@ -13,7 +13,7 @@ export const widgets: ArabicTranslation<typeof english> = {
   },
   reading: {
     name: 'القراءة',
-    description: 'آخر صفحة قرأتها وورد الختمة اليوم.',
+    description: 'آخر صفحة وورد اليوم.',
     emptyHeadline: 'ابدأ القراءة',
     emptyDetail: 'المس لفتح المصحف.',
     portionPages: 'ورد اليوم: {{firstPage}}–{{lastPage}}',

@@ -4,7 +4,7 @@ export const onboarding = {
   finish: 'Get started',
   progress: 'Step {{step}} of {{total}}',
   language: {
-    title: 'Welcome to Quran Companion',
+    title: 'Quran Companion',
     message: 'Read, memorise and keep your prayers. Free, with no ads and no account.',
     prompt: 'Choose your language',
   },

@@ -41,7 +41,7 @@ export const settings = {
   },
   privacy: {
     headline: 'Your worship is your own',
-    summary: 'No account, no ads, no tracking and no analytics.',
+    summary: 'No account, ads, tracking or analytics.',
     library: {
       title: 'Your library stays on this phone',
       body: 'Bookmarks, reflections, ribbons, plans and progress are stored only here. They are left out of your phone’s cloud backup.',

@@ -1,1 +1,83 @@
-export const adhan = {} as const;
+export const adhan = {
+  title: 'Adhan',
+  stop: 'Stop',
+  stopAdhan: 'Stop the adhan',
+  playbackFailed: 'The adhan could not be played. Please try again.',
+  alertTitle: '{{prayer}} alert',
+  modes: {
+    adhan: { label: 'Adhan', description: 'In the voice of {{voice}}' },
+    beep: { label: 'Beep', description: 'Your phone’s notification sound' },
+    silent: { label: 'Silent', description: 'A notification with no sound' },
+  },
+  playsWhenSilent: {
+    label: 'Play when the phone is silent',
+    description: 'Sounds like an alarm clock, at the alarm volume',
+    none: 'Never',
+  },
+  voices: {
+    muezzinId: 'Muezzin',
+    fajrMuezzinId: 'Fajr muezzin',
+    fajrRecording: 'Fajr adhan',
+    regularRecording: 'Without the Fajr phrase',
+    preview: 'Preview {{voice}}',
+    stopPreview: 'Stop preview',
+  },
+  test: {
+    regular: 'Test the alarm',
+    fajr: 'Test the Fajr alarm',
+    scheduled: 'The test alarm sounds in {{seconds}} seconds. Lock your phone to hear it as a notification.',
+    denied: 'The test alarm needs notifications to be turned on.',
+    failed: 'The test alarm could not be set. Please try again.',
+  },
+  platformNotes: {
+    android:
+      'The full adhan plays even when the app is closed. Dismiss its notification to stop it. Alerts are set a week ahead, so open the app at least once a week.',
+    ios: 'iPhone limits a notification’s sound to 30 seconds. The next few prayers play the whole adhan as a series of notifications, and later ones play its opening. Opening the app stops the series and prepares the next ones. Alerts are time-sensitive, but the mute switch silences them.',
+  },
+  silentMode: {
+    fajrPlays: 'Fajr sounds even when your phone is silent. You can change this in prayer settings.',
+    fajrMuted: 'Fajr will not sound while your phone is silent.',
+    ios: 'The mute switch silences the adhan, so keep the ringer on for Fajr.',
+  },
+  permission: {
+    offTitle: 'Notifications are off',
+    offMessage: 'The adhan and reminders arrive as notifications. Your phone will ask you to allow them.',
+    enable: 'Turn on notifications',
+    blockedTitle: 'Notifications are blocked',
+    blockedMessage:
+      'The adhan and reminders cannot sound until you allow notifications in your phone’s settings.',
+    failedTitle: 'Alerts could not be updated',
+    failedMessage: 'Some alerts may be missing or out of date.',
+  },
+  setup: {
+    enabled: 'Notifications are on',
+    ready: 'You will be alerted at each prayer.',
+    needsLocation: 'The adhan will start once you set your location.',
+    adhanTitle: 'The adhan at each prayer',
+    adhanMessage: 'It sounds even when the app is closed, with no internet.',
+    choiceTitle: 'Your choice for each prayer',
+    choiceMessage: 'Adhan, a beep or silence, and a separate voice for Fajr.',
+    silentTitle: 'When your phone is silent',
+    explanation:
+      'Your phone will ask you to allow notifications. They are used only for the adhan and your reminders.',
+  },
+  notification: {
+    prayerBody: 'It is time for {{prayer}} in {{city}}',
+    segmentBody: 'The adhan continues. Open the app to stop it.',
+    renewalTitle: 'Keep the adhan on time',
+    renewalBody: 'Prayer alerts are about to run out. Open the app to set them for another week.',
+    testTitle: 'Test alarm',
+    testBody: 'This is how the adhan will sound.',
+    morningTitle: 'Morning adhkar',
+    morningBody: 'Begin your day with the remembrance of Allah.',
+    eveningTitle: 'Evening adhkar',
+    eveningBody: 'End your day with the remembrance of Allah.',
+  },
+  channels: {
+    adhan: 'Adhan: {{voice}}',
+    beep: 'Prayer beep',
+    silent: 'Silent prayer alerts',
+    reminders: 'Reminders',
+    alarmUsage: '{{name}} (plays when silent)',
+  },
+} as const;

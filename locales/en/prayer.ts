@@ -21,6 +21,7 @@ export const prayer = {
   chooseDate: 'Choose a date',
   today: 'Today, {{date}}',
   backToToday: 'Back to today',
+  afterMidnight: 'After midnight',
   estimated: {
     title: 'Estimated times',
     message:
@@ -67,25 +68,29 @@ export const prayer = {
       title: 'No city found',
       message: 'Try another spelling or the nearest larger city, or use your phone’s location.',
     },
+    north: '{{degrees}}° N',
+    south: '{{degrees}}° S',
+    east: '{{degrees}}° E',
+    west: '{{degrees}}° W',
     suggestions: 'Cities in your time zone',
     saved: 'Prayer times are now for {{city}}',
-    unsupportedTimeZone: 'This phone does not know that city’s time zone. Choose a nearby city instead.',
+    unsupportedTimeZone: 'This phone does not know that city’s time zone. Use your phone’s location instead.',
     failures: {
       denied: {
         title: 'Location was not allowed',
-        message: 'Try again and allow it, or search for your city below.',
+        message: 'Try again and allow it, or search for your city.',
       },
       blocked: {
         title: 'Location is blocked for this app',
-        message: 'Allow it in your phone’s settings, or search for your city below.',
+        message: 'Allow it in your phone’s settings, or search for your city.',
       },
       disabled: {
         title: 'Location services are off',
-        message: 'Turn them on in your phone’s settings and try again, or search for your city below.',
+        message: 'Turn them on in your phone’s settings and try again, or search for your city.',
       },
       timeout: {
         title: 'Your location could not be found',
-        message: 'Move near a window and try again, or search for your city below.',
+        message: 'Move near a window and try again, or search for your city.',
       },
     },
   },

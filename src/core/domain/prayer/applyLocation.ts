@@ -2,6 +2,8 @@ import type { HighLatitudeRule, Method, PrayerLocation, PrayerSettings } from '.
 
 const HIGH_LATITUDE_DEGREES = 48;
 
+export const ZERO_OFFSETS = { fajr: 0, sunrise: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 };
+
 const METHODS_BY_COUNTRY: Partial<Record<string, Method>> = {
   US: 'ISNA',
   CA: 'ISNA',
@@ -41,7 +43,7 @@ export function createPrayerSettings(location: PrayerLocation, deviceTimezone: s
     method: getDefaultMethod(location),
     asr: 'standard',
     highLat: getDefaultHighLatitudeRule(location),
-    offsets: { fajr: 0, sunrise: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 },
+    offsets: ZERO_OFFSETS,
     hijriAdjustmentDays: 0,
     muezzinId: null,
     fajrMuezzinId: null,

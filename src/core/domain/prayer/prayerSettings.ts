@@ -37,7 +37,7 @@ export const MAX_HIJRI_ADJUSTMENT_DAYS = 2;
 
 const nameSchema = z.string().min(1).max(200);
 
-function isKnownTimeZone(timeZone: string): boolean {
+export function isKnownTimeZone(timeZone: string): boolean {
   try {
     return Number.isFinite(getUtcOffsetMs(0, timeZone));
   } catch {

@@ -21,3 +21,8 @@ body {
 [data-testid='slider-rtl'] {
   direction: rtl;
 }
+
+/* expo-gl's browser canvas takes pointer events even under pointerEvents="none", which a phone honours. */
+canvas {
+  pointer-events: none !important;
+}

@@ -14,7 +14,7 @@ export const timeOfDaySchema = z.iso.time({ precision: -1 });
 
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
-export const instantSchema = z.int().nonnegative();
+export const instantSchema = z.int().min(0).max(Date.UTC(9999, 0));
 
 export function createCivilDate(year: number, month: number, day: number): CivilDate {
   return getUtcDate(Date.UTC(year, month - 1, day));

@@ -7,7 +7,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { openDestination } from '@/hooks/mushaf/readerLinks';
 import { useSearch } from '@/hooks/search/useSearch';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useUpdatePreferences } from '@/hooks/useUpdatePreferences';
 import { useLocale } from '@/providers/LanguageProvider';
 import { usePreference } from '@/providers/ServicesProvider';
@@ -19,7 +21,15 @@ export default function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const spelling = usePreference('searchSpelling');
   const updatePreferences = useUpdatePreferences();
+  const isLargeText = useLargeText();
   const search = useSearch(query, spelling);
+
+  /** The return key follows a go-to row only when there are no results that it would hide. */
+  function submitQuery(): void {
+    const destination = search.data?.goTo?.destinations[0];
+    if (destination && search.data?.matchCount === 0) openDestination(destination);
+  }
+
   return (
     <Screen>
       <StackHeader title={t('search.title')} />
@@ -27,9 +37,10 @@ export default function SearchScreen(): ReactNode {
         <SearchField
           autoFocus
           accessibilityLabel={t('search.field')}
-          placeholder={t('search.placeholder')}
+          placeholder={t(isLargeText ? 'search.title' : 'search.placeholder')}
           value={query}
           onChangeText={setQuery}
+          onSubmitEditing={submitQuery}
         />
         <SegmentedControl
           accessibilityLabel={t('search.spellingLabel')}

@@ -12,10 +12,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
+import { INTERFACE_FONTS } from '@/constants/fonts';
 import { useReflectionEditor } from '@/hooks/library/useReflectionEditor';
 import { openAyah } from '@/hooks/mushaf/readerLinks';
 import { useAyah } from '@/hooks/mushaf/useAyah';
 import { useLocale } from '@/providers/LanguageProvider';
+import { detectLanguage } from '@/src/core/domain/library/detectLanguage';
 import {
   countCharacters,
   MAX_REFLECTION_LENGTH,
@@ -79,9 +81,10 @@ function StatusLine({ body, hasSaveFailed }: { body: string; hasSaveFailed: bool
 }
 
 export function ReflectionEditor({ initialReflection }: { initialReflection: Reflection }): ReactNode {
-  const { t, formatter } = useLocale();
+  const { t, formatter, language } = useLocale();
   const { reflection, hasSaveFailed, refusedLength, setBody, retrySave, deleteAndClose } =
     useReflectionEditor(initialReflection);
+  const bodyLanguage = detectLanguage(reflection.body) ?? language;
   return (
     <Screen>
       <StackHeader
@@ -130,7 +133,11 @@ export function ReflectionEditor({ initialReflection }: { initialReflection: Ref
           onChangeText={setBody}
           textAlignVertical="top"
           className="grow rounded-card border border-border bg-surface p-4"
-          style={{ minHeight: MIN_INPUT_HEIGHT }}
+          style={{
+            minHeight: MIN_INPUT_HEIGHT,
+            fontFamily: INTERFACE_FONTS[bodyLanguage].regular,
+            textAlign: bodyLanguage === 'ar' ? 'right' : 'left',
+          }}
         />
       </ScreenScrollView>
     </Screen>

@@ -28,7 +28,7 @@ function RibbonSummary({
 }): ReactNode {
   const { t } = useLocale();
   return (
-    <View className="flex-row gap-4 ps-5">
+    <View className="flex-row gap-4 ps-6">
       <RibbonMark kind={kind} isPlaced={isPlaced} width={24} height={52} />
       <View className="flex-1 gap-0.5 py-4">
         <Text weight="semibold" maxScale={1.7}>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DestinationList } from '@/components/mushaf/DestinationList';
@@ -11,7 +11,6 @@ import { openDestination } from '@/hooks/mushaf/readerLinks';
 import type { SearchOutcome } from '@/hooks/search/useSearch';
 import { useLocale } from '@/providers/LanguageProvider';
 import type { SearchResult } from '@/src/core/application/search/listSearchResults';
-import { parseDestination, type DestinationResult } from '@/src/core/domain/quran/parseDestination';
 import { getQueryStatus, MAX_QUERY_LENGTH } from '@/src/core/domain/search/query';
 
 import { SearchPrompt } from './SearchPrompt';
@@ -26,15 +25,9 @@ interface SearchResultListProps {
   onSelectExample(query: string): void;
 }
 
-function ResultsHeader({
-  outcome,
-  goTo,
-}: {
-  outcome: SearchOutcome;
-  goTo: DestinationResult | null;
-}): ReactNode {
+function ResultsHeader({ outcome }: { outcome: SearchOutcome }): ReactNode {
   const { t } = useLocale();
-  const { matchCount, matchedSpelling, requestedSpelling } = outcome;
+  const { goTo, matchCount, matchedSpelling, requestedSpelling } = outcome;
   return (
     <View className="gap-2 pb-2">
       {goTo && !goTo.error && <SectionTitle>{t('search.goTo')}</SectionTitle>}
@@ -76,23 +69,9 @@ function NoResults({ outcome, onSelectExample }: Omit<SearchResultListProps, 'on
   }
 }
 
-/** One Arabic letter starts the names of many surahs, so only a number is a position at that length. */
-function findGoTo(query: string): DestinationResult | null {
-  const result = parseDestination(query);
-  const [firstDestination] = result.destinations;
-  if (result.error) return result;
-  if (!firstDestination) return null;
-  const isAmbiguousLetter =
-    getQueryStatus(query) === 'tooShort' &&
-    firstDestination.kind === 'surah' &&
-    result.destinations.length > 1;
-  return isAmbiguousLetter ? null : result;
-}
-
 export function SearchResultList({ outcome, onLoadMore, onSelectExample }: SearchResultListProps): ReactNode {
   const listRef = useRef<FlashListRef<SearchResult>>(null);
-  const { query, requestedSpelling } = outcome;
-  const goTo = useMemo(() => findGoTo(query), [query]);
+  const { query, requestedSpelling, goTo } = outcome;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -107,7 +86,7 @@ export function SearchResultList({ outcome, onLoadMore, onSelectExample }: Searc
       renderItem={({ item }) => <SearchResultCard result={item} />}
       onEndReached={onLoadMore}
       onEndReachedThreshold={LOAD_MORE_THRESHOLD}
-      ListHeaderComponent={<ResultsHeader outcome={outcome} goTo={goTo} />}
+      ListHeaderComponent={<ResultsHeader outcome={outcome} />}
       ListEmptyComponent={goTo ? null : <NoResults outcome={outcome} onSelectExample={onSelectExample} />}
     />
   );

@@ -44,6 +44,24 @@ function useLeaveConfirmation(isRequired: boolean): void {
   });
 }
 
+/** The lists behind the editor refresh when it loses focus, not on every keystroke. */
+function useRefreshOnBlur(autosaver: ReflectionAutosaver): void {
+  const { t } = useLocale();
+  const { showToast } = useFeedback();
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      async function refreshLists(): Promise<void> {
+        await autosaver.waitForWrites();
+        // A write that was still running on Back fails after the editor's own banner has gone.
+        if (autosaver.store.getState().hasSaveFailed) showToast({ message: t('common.saveFailed') });
+        await queryClient.invalidateQueries({ queryKey: [REFLECTIONS_QUERY_ROOT] });
+      }
+      return () => void refreshLists();
+    }, [autosaver, queryClient, showToast, t]),
+  );
+}
+
 interface ReflectionEditor extends AutosaveState {
   setBody(body: string): void;
   retrySave(): void;
@@ -52,7 +70,6 @@ interface ReflectionEditor extends AutosaveState {
 
 export function useReflectionEditor(initialReflection: Reflection): ReflectionEditor {
   const { repositories, clock } = useServices();
-  const queryClient = useQueryClient();
   const deleteReflection = useDeleteReflection();
   const [autosaver] = useState(
     () => new ReflectionAutosaver(initialReflection, repositories.reflections, clock),
@@ -61,17 +78,7 @@ export function useReflectionEditor(initialReflection: Reflection): ReflectionEd
 
   useLeaveConfirmation(state.hasSaveFailed);
 
-  // The lists behind the editor refresh when it loses focus, not on every keystroke.
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        void autosaver
-          .waitForWrites()
-          .then(() => queryClient.invalidateQueries({ queryKey: [REFLECTIONS_QUERY_ROOT] }));
-      },
-      [autosaver, queryClient],
-    ),
-  );
+  useRefreshOnBlur(autosaver);
 
   async function deleteAndClose(): Promise<void> {
     await autosaver.waitForWrites();

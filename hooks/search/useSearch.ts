@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useServices } from '@/providers/ServicesProvider';
@@ -7,8 +7,10 @@ import {
   SEARCH_BATCH_SIZE,
   type SearchResult,
 } from '@/src/core/application/search/listSearchResults';
+import type { DestinationResult } from '@/src/core/domain/quran/parseDestination';
+import { findGoTo } from '@/src/core/domain/search/findGoTo';
 import { findMatches } from '@/src/core/domain/search/findMatches';
-import type { Spelling } from '@/src/core/domain/search/types';
+import type { SearchMatches, SearchTexts, Spelling } from '@/src/core/domain/search/types';
 
 export interface SearchOutcome {
   /** The query that these results answer. It lags the field while the next results load. */
@@ -16,6 +18,7 @@ export interface SearchOutcome {
   requestedSpelling: Spelling;
   matchedSpelling: Spelling;
   matchCount: number;
+  goTo: DestinationResult | null;
   /** The leading results that have been loaded so far. */
   results: SearchResult[];
 }
@@ -38,23 +41,29 @@ export function useSearch(query: string, spelling: Spelling): Search {
   const texts = textsQuery.data;
   const matches = useMemo(() => texts && findMatches(texts, query, spelling), [texts, query, spelling]);
 
+  async function loadBatch(
+    searchTexts: SearchTexts,
+    found: SearchMatches,
+    offset: number,
+  ): Promise<SearchOutcome> {
+    const range = { offset, limit: SEARCH_BATCH_SIZE };
+    return {
+      query,
+      requestedSpelling: spelling,
+      matchedSpelling: found.spelling,
+      matchCount: found.ayahIds.length,
+      goTo: findGoTo(query, found.ayahIds.length),
+      results: await listSearchResults(repositories.quran, searchTexts, found, range),
+    };
+  }
+
   const resultsQuery = useInfiniteQuery({
     queryKey: ['searchResults', spelling, query],
-    enabled: matches !== undefined,
     staleTime: 'static',
     gcTime: 0,
     placeholderData: keepPreviousData,
     initialPageParam: 0,
-    queryFn: async ({ pageParam: offset }): Promise<SearchOutcome> => ({
-      query,
-      requestedSpelling: spelling,
-      matchedSpelling: matches!.spelling,
-      matchCount: matches!.ayahIds.length,
-      results: await listSearchResults(repositories.quran, texts!, matches!, {
-        offset,
-        limit: SEARCH_BATCH_SIZE,
-      }),
-    }),
+    queryFn: texts && matches ? ({ pageParam }) => loadBatch(texts, matches, pageParam) : skipToken,
     getNextPageParam: ({ matchCount }, _batches, offset) =>
       offset + SEARCH_BATCH_SIZE < matchCount ? offset + SEARCH_BATCH_SIZE : undefined,
     select: mergeBatches,

@@ -33,7 +33,7 @@ export const library = {
     savesAsYouType: 'Saves as you type',
     saved: 'Saved',
     notSaved: 'Not saved',
-    tooLong: 'That was not added. It would make {{length}} characters, and a reflection holds {{maximum}}.',
+    tooLong: 'Not added: {{length}} characters is over the limit of {{maximum}}.',
     leave: {
       title: 'Leave without saving?',
       message: 'Your latest changes could not be saved, and will be lost if you leave now.',

@@ -2,6 +2,7 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import { getAyahKey } from '@/src/core/domain/quran/references';
 import type { Ayah } from '@/src/core/domain/quran/types';
+import { encodeLetters } from '@/src/core/domain/search/encodeLetters';
 import { countLetters, encodeMarkMasks, getMarkMasks } from '@/src/core/domain/search/marks';
 import type { Spelling } from '@/src/core/domain/search/types';
 import { normalizeText } from '@/src/core/domain/text/normalizeText';
@@ -39,7 +40,7 @@ function insertText(database: Database, spelling: Spelling, lines: string[], mar
   lines.forEach((line, index) => lineStarts.push(lineStarts[index] + line.length));
   database.run('INSERT INTO search_text VALUES (?, ?, ?, ?)', [
     spelling,
-    lines.join(''),
+    encodeLetters(lines.join('')),
     JSON.stringify(lineStarts),
     markLines.join(''),
   ]);

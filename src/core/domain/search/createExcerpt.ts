@@ -1,22 +1,28 @@
-const MAX_WORD_COUNT = 24;
-const CONTEXT_WORD_COUNT = 6;
+/** The share of an excerpt that comes before its first match. */
+const LEADING_CONTEXT_RATIO = 0.25;
 
-export interface ExcerptSegment {
+export const RESULT_WORD_COUNT = 24;
+
+interface ExcerptSegment {
   text: string;
   isMatch: boolean;
 }
 
-export interface Excerpt {
+interface Excerpt {
   /** Alternating runs of matched and unmatched words. */
   segments: ExcerptSegment[];
   isStartOmitted: boolean;
   isEndOmitted: boolean;
 }
 
-/** Returns a short ayah whole, and of a long one the words around its first match. */
-export function createExcerpt(words: string[], matchedIndexes: number[]): Excerpt {
-  const start = Math.max(0, Math.min(matchedIndexes[0] - CONTEXT_WORD_COUNT, words.length - MAX_WORD_COUNT));
-  let end = Math.min(words.length, start + MAX_WORD_COUNT);
+/**
+ * Returns up to `wordCount` whole words around the first match, or from the start when there is none.
+ * It grows to the end of a matched phrase that the limit would cut.
+ */
+export function createExcerpt(words: string[], matchedIndexes: number[], wordCount: number): Excerpt {
+  const preferredStart = (matchedIndexes[0] ?? 0) - Math.floor(wordCount * LEADING_CONTEXT_RATIO);
+  const start = Math.max(0, Math.min(preferredStart, words.length - wordCount));
+  let end = Math.min(words.length, start + wordCount);
   while (matchedIndexes.includes(end)) end += 1;
 
   const segments: ExcerptSegment[] = [];

@@ -1,3 +1,4 @@
+import { encodeLetters } from './encodeLetters';
 import { getMarkMasks } from './marks';
 import type { SearchPattern, SearchText } from './types';
 import { normalizeText } from '../text/normalizeText';
@@ -30,14 +31,18 @@ const SPLITS = COMPOUNDS.map((pair) => createCompoundReplacement(pair.replace(' 
 
 /** Persian and Urdu writers put a space after the conjunction, which is never a word of the text. */
 const DETACHED_WAW: Replacement = [/(^| )و /g, '$1و'];
-/** شئ normalises to شي, which also ends other words, so it cannot be one of `RESPELLINGS`. */
-const SHAY_WITHOUT_HAMZA: Replacement = [/(^| )([وبل]?شي) /g, '$1$2ء '];
+
+/** Spellings that also occur inside other words, so that `respellWord` would keep them. */
+const WHOLE_WORD_RESPELLINGS: Replacement[] = [
+  [/(^| )([وبل]?شي) /g, '$1$2ء '], // شئ
+  [/(^| )ميه(?= |$)/g, '$1مايه'], // مئة
+];
 
 /** From other spellings in common use to the one in the plain text. */
 const RESPELLINGS: Replacement[] = [
   [/^([وف]?(?:يا|ها|ما|لا|عبد))(?=.)/, '$1 '], // ياأيها, هاأنتم, لاريب, عبدالله
-  [/([ادذرز])وو/, '$1ءو'], // رؤوف
-  [/وو/, 'يو'], // مسؤولا
+  [/([ادذرز])وو(?!د)/, '$1ءو'], // رؤوف, but not داوود
+  [/([^ادذرز])وو/, '$1يو'], // مسؤولا
   [/سموات/, 'سماوات'],
   [/رحمان/, 'رحمن'],
   [/داود/, 'داوود'],
@@ -56,7 +61,7 @@ function applyReplacements(text: string, replacements: Replacement[]): string {
 /** A word that occurs as typed stays as it is, so يأمر never turns into the start of يا مريم. */
 function respellWord(word: string, text: SearchText): string {
   const respelled = applyReplacements(word, RESPELLINGS);
-  return respelled === word || text.letters.includes(word) ? word : respelled;
+  return respelled === word || text.letters.includes(encodeLetters(word)) ? word : respelled;
 }
 
 function listCompoundSpellings(phrase: string): string[] {
@@ -66,15 +71,20 @@ function listCompoundSpellings(phrase: string): string[] {
 export function createPlainPattern(query: string, text: SearchText): SearchPattern {
   const sources = new Set([query, query.replace(FATHA_WITH_DAGGER_ALEF, 'ا')]);
   const phrases = [...sources].flatMap((source) => {
-    const words = applyReplacements(normalizeText(source), [DETACHED_WAW, SHAY_WITHOUT_HAMZA]).split(' ');
+    const words = applyReplacements(normalizeText(source), [DETACHED_WAW, ...WHOLE_WORD_RESPELLINGS]).split(
+      ' ',
+    );
     return listCompoundSpellings(words.map((word) => respellWord(word, text)).join(' '));
   });
-  return { phrases: [...new Set(phrases)], markMasks: [] };
+  return { phrases: [...new Set(phrases)].map(encodeLetters), markMasks: [] };
 }
 
 /** Its phrases differ only in spacing, so one list of masks fits all of them. */
 export function createUthmaniPattern(query: string): SearchPattern {
   const phrases = listCompoundSpellings(applyReplacements(normalizeText(query), [DETACHED_WAW]));
   const markMasks = getMarkMasks(query);
-  return { phrases: [...new Set(phrases)], markMasks: markMasks.some((mask) => mask !== 0) ? markMasks : [] };
+  return {
+    phrases: [...new Set(phrases)].map(encodeLetters),
+    markMasks: markMasks.some((mask) => mask !== 0) ? markMasks : [],
+  };
 }

@@ -1,7 +1,8 @@
 import { createPlainPattern, createUthmaniPattern } from './createPattern';
+import { countEncodedLetters } from './encodeLetters';
 import { countLetters, hasMarks } from './marks';
 import { getQueryStatus } from './query';
-import type { SearchMatches, SearchText, SearchTexts, Spelling } from './types';
+import type { SearchMatches, SearchPattern, SearchText, SearchTexts, Spelling } from './types';
 import type { Ayah } from '../quran/types';
 
 type MarkedLetters = Pick<SearchText, 'letters' | 'marks'>;
@@ -64,7 +65,7 @@ export function findMatches(texts: SearchTexts, query: string, spelling: Spellin
 /** Returns the half-open range of every occurrence in an ayah, counted in letters from its start. */
 function findLetterRanges(
   text: SearchText,
-  { phrases, markMasks }: SearchMatches['pattern'],
+  { phrases, markMasks }: SearchPattern,
   ayahId: number,
 ): { start: number; end: number }[] {
   const bounds = [text.lineStarts[ayahId - 1], text.lineStarts[ayahId]];
@@ -73,8 +74,8 @@ function findLetterRanges(
   for (const phrase of phrases) {
     let offset = findOccurrence(line, phrase, markMasks, 0);
     while (offset !== -1) {
-      const start = countLetters(line.letters.slice(0, offset));
-      ranges.push({ start, end: start + countLetters(phrase) });
+      const start = countEncodedLetters(line.letters.slice(0, offset));
+      ranges.push({ start, end: start + countEncodedLetters(phrase) });
       offset = findOccurrence(line, phrase, markMasks, offset + 1);
     }
   }
@@ -85,12 +86,12 @@ function findLetterRanges(
 export function findMatchedWordIndexes(texts: SearchTexts, matches: SearchMatches, ayah: Ayah): number[] {
   const ranges = findLetterRanges(texts[matches.spelling], matches.pattern, ayah.id);
   const words = matches.spelling === 'plain' ? ayah.plainWords : ayah.words;
+  const lastEnd = Math.max(...ranges.map(({ end }) => end));
   const wordIndexes: number[] = [];
-  let wordStart = 0;
-  words.forEach((word, wordIndex) => {
-    const wordEnd = wordStart + countLetters(word);
+  for (let wordIndex = 0, wordStart = 0; wordStart < lastEnd; wordIndex += 1) {
+    const wordEnd = wordStart + countLetters(words[wordIndex]);
     if (ranges.some(({ start, end }) => start < wordEnd && end > wordStart)) wordIndexes.push(wordIndex);
     wordStart = wordEnd;
-  });
+  }
   return wordIndexes;
 }

@@ -4,7 +4,7 @@ export type Spelling = Preferences['searchSpelling'];
 
 /** The whole Quran in one spelling, normalised by the asset build. */
 export interface SearchText {
-  /** One line per ayah. Every word, the last of a line included, is followed by a space. */
+  /** One line per ayah, through `encodeLetters`. Every word, even the last, is followed by a space. */
   letters: string;
   /** The offset in `letters` of each ayah's line, then the length of `letters`. */
   lineStarts: number[];
@@ -16,7 +16,7 @@ export type SearchTexts = Record<Spelling, SearchText>;
 
 /** What a query looks for in one `SearchText`. */
 export interface SearchPattern {
-  /** Equivalent normalised spellings of the query. */
+  /** Equivalent spellings of the query, encoded like `SearchText.letters`. */
   phrases: string[];
   /** One mark mask per letter of the query. Empty when marks do not matter. */
   markMasks: number[];

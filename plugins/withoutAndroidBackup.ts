@@ -38,7 +38,7 @@ const withRulesFile: ConfigPlugin = (config) =>
 
 /**
  * `allowBackup: false` suffices up to Android 11. Later versions can still transfer data between devices, which
- * would copy download records, scheduled alarm state and tokens that are invalid on the new phone.
+ * would copy download records and tokens that are invalid on the new phone.
  */
 const withoutAndroidBackup: ConfigPlugin = (config) =>
   withAndroidManifest(withRulesFile(config), (modConfig) => {

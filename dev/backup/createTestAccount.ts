@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { BackupAccount } from '@/src/core/application/ports/backup';
 import { BackupError } from '@/src/core/domain/backup/BackupError';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDevControl } from '../controls/registry';
 

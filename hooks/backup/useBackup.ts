@@ -72,8 +72,8 @@ export function useBackup(): BackupActions {
     await restoreBackup(services, restore).finally(() => setPendingRestore(null));
     // A screen that opens later would otherwise start from its cached copy of the replaced library.
     queryClient.removeQueries({ type: 'inactive' });
-    await queryClient.invalidateQueries();
-    showToast({ message: getTranslate(restore.backup.preferences.language)('backup.restored') });
+    void queryClient.invalidateQueries();
+    showToast({ message: getTranslate(services.preferences.getState().language)('backup.restored') });
   }
 
   function createAction(

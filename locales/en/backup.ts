@@ -24,7 +24,7 @@ export const backup = {
   exportFile: 'Export file',
   importFile: 'Import file',
   fileDescription:
-    'Needs no account. The file is not encrypted and holds your reflections and location, so keep it private.',
+    'Needs no account. The file holds your reflections and location unencrypted, so keep it somewhere private.',
   deviceOnlyTitle: 'Your library stays on this phone',
   deviceOnlyMessage:
     'Your library and downloads are left out of your phone’s own backups and transfers. Back up here before you change phones or remove the app.',

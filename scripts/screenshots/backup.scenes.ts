@@ -22,6 +22,7 @@ test('Drive backup and restore', async ({ app }) => {
   await app.getText('Your library is backed up').waitFor();
   await captureScene(app, 'backup-signed-in');
 
+  await app.getText('Your library is backed up').waitFor({ state: 'hidden' });
   await app.runAction('Add sample words');
   await app.getControl('Restore').click();
   await app.getControl('Replace my library').waitFor();

@@ -70,7 +70,7 @@ export const FULL_BACKUP: Backup = {
 };
 
 const id = fc.uuid();
-const instant = fc.maxSafeNat();
+const instant = fc.integer({ min: 0, max: Date.UTC(9999, 0) });
 const count = fc.nat();
 const page = fc.integer({ min: 1, max: PAGE_COUNT });
 const date = fc.integer({ min: -5000, max: 5000 }).map((dayCount) => addDays(TODAY, dayCount));

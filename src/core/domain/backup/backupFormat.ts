@@ -20,7 +20,8 @@ export const backupPreferencesSchema = preferencesSchema.omit({
 
 const backupSchema = z.object({
   createdAt: instantSchema.max(Date.UTC(9999, 0)),
-  preferences: backupPreferencesSchema,
+  /** A preference that is newer than the backup keeps its current value. */
+  preferences: backupPreferencesSchema.partial(),
   library: librarySchema,
 });
 

@@ -6,6 +6,7 @@ import { reflectionSchema } from '../../domain/library/reflection';
 import { ribbonSchema } from '../../domain/library/ribbon';
 import { misbahaStateSchema } from '../../domain/misbaha/misbahaState';
 import { readingPositionSchema } from '../../domain/mushaf/readingPosition';
+import { prayerSettingsSchema } from '../../domain/prayer/prayerSettings';
 import { recitationSessionSchema } from '../../domain/recitation/recitationSession';
 import { wordCardSchema } from '../../domain/words/wordCard';
 
@@ -75,7 +76,14 @@ export const BACKUP_TABLES: Record<keyof Library, LibraryTable> = {
   prayerSettings: {
     name: 'prayer_settings',
     fields: ['settingsJson'],
-    convertFromRows: ([row]) => (row ? JSON.parse(String(row.settingsJson)) : null),
+    // As in the app, invalid settings count as no location. They must not block a backup.
+    convertFromRows: ([row]) =>
+      row
+        ? prayerSettingsSchema
+            .nullable()
+            .catch(null)
+            .parse(JSON.parse(String(row.settingsJson)))
+        : null,
     convertToRows: ({ prayerSettings }) =>
       prayerSettings ? [{ settingsJson: JSON.stringify(prayerSettings) }] : [],
   },

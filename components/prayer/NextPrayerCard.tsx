@@ -22,8 +22,8 @@ import {
 import { TimeZoneNotice } from './TimeZoneNotice';
 import { useRemainingTimeText } from './useRemainingTimeText';
 
-/** Five columns have to fit on a small phone. */
-const MAX_STRIP_SCALE = 1.1;
+/** Five columns have to fit on a small phone. The Prayer tab shows the same times at any size. */
+const MAX_STRIP_SCALE = 1;
 
 function PrayerStrip({
   day,

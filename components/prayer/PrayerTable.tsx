@@ -60,7 +60,7 @@ function TimeRow({ name, timeText, note, state, accessory }: TimeRowProps): Reac
         className="flex-1 flex-row items-center gap-3 py-1"
       >
         <Icon name={TIME_ICONS[name]} size={22} color={textStyle.color} />
-        <View className={isLargeText ? 'flex-1' : 'flex-1 flex-row items-center justify-between gap-2'}>
+        <View className={isLargeText ? 'flex-1 py-2' : 'flex-1 flex-row items-center justify-between gap-2'}>
           <View className="shrink">
             <Text {...textStyle}>{label}</Text>
             {note ? (

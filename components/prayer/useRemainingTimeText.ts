@@ -5,9 +5,9 @@ import { MINUTE_MS } from '@/src/core/domain/time/civilDate';
 export function useRemainingTimeText(remainingMs: number): string {
   const { t } = useLocale();
   const minuteCount = Math.ceil(remainingMs / MINUTE_MS);
-  const hours = Math.floor(minuteCount / 60);
-  const minutes = minuteCount % 60;
-  if (hours === 0) return t('prayer.remaining.minutes', { minutes });
-  if (minutes === 0) return t('prayer.remaining.hours', { hours });
-  return t('prayer.remaining.hoursAndMinutes', { hours, minutes });
+  const hours = t('prayer.remaining.hourCount', { count: Math.floor(minuteCount / 60) });
+  const minutes = t('prayer.remaining.minuteCount', { count: minuteCount % 60 });
+  if (minuteCount < 60) return t('prayer.remaining.oneUnit', { duration: minutes });
+  if (minuteCount % 60 === 0) return t('prayer.remaining.oneUnit', { duration: hours });
+  return t('prayer.remaining.twoUnits', { hours, minutes });
 }

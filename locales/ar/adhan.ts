@@ -8,7 +8,7 @@ export const adhan: ArabicTranslation<typeof english> = {
   playbackFailed: 'تعذّر تشغيل الأذان. حاول مرة أخرى.',
   alertTitle: 'تنبيه {{prayer}}',
   modes: {
-    adhan: { label: 'أذان', description: 'بصوت {{voice}}' },
+    adhan: { label: 'أذان', description: '{{voice}}' },
     beep: { label: 'نغمة', description: 'نغمة الإشعارات في هاتفك' },
     silent: { label: 'صامت', description: 'إشعار بلا صوت' },
   },

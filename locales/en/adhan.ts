@@ -5,7 +5,7 @@ export const adhan = {
   playbackFailed: 'The adhan could not be played. Please try again.',
   alertTitle: '{{prayer}} alert',
   modes: {
-    adhan: { label: 'Adhan', description: 'In the voice of {{voice}}' },
+    adhan: { label: 'Adhan', description: '{{voice}}' },
     beep: { label: 'Beep', description: 'Your phone’s notification sound' },
     silent: { label: 'Silent', description: 'A notification with no sound' },
   },

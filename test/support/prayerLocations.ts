@@ -41,6 +41,18 @@ export const NEW_YORK = createPrayerSettings(
   DEVICE_TIME_ZONE,
 );
 
+/** With the middle-of-the-night rule, Isha falls after midnight from May. */
+export const BERLIN: PrayerSettings = {
+  ...LONDON,
+  lat: 52.5186,
+  lon: 13.4092,
+  cityLabel: 'Berlin',
+  cityLabelArabic: 'برلين',
+  countryCode: 'DE',
+  timezone: 'Europe/Berlin',
+  highLat: 'middle',
+};
+
 /** Returns a `seed` for `launchApp`. */
 export function seedLocation(settings: PrayerSettings) {
   return (services: Services) => services.repositories.prayerSettings.saveSettings(settings);

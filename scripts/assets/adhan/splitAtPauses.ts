@@ -2,39 +2,44 @@ import { getDurationMs, sliceClip, type AudioClip } from '../audio/clips';
 
 /** iOS replaces a notification sound of 30 s or more with the default one. */
 const MAX_SEGMENT_MS = 29_000;
-const MIN_SEGMENT_MS = 8000;
 const CUT_STEP_MS = 100;
 /** Longer than the gap between two words, and shorter than a breath. */
-const LEVEL_WINDOW_MS = 400;
-/** A point counts as a pause when it is at most this much louder than the quietest one. */
-const PAUSE_TOLERANCE_DB = 6;
-const SILENCE_DB = -45;
+const POWER_WINDOW_MS = 400;
+/** What a cut costs even in silence, because each segment takes one of the 64 notification slots. */
+const BASE_CUT_COST = 0.1;
 
-function measureLevelDb(clip: AudioClip, timeMs: number): number {
-  const { samples } = sliceClip(clip, timeMs - LEVEL_WINDOW_MS / 2, timeMs + LEVEL_WINDOW_MS / 2);
-  const power = samples.reduce((total, sample) => total + sample * sample, 0) / samples.length;
-  return Math.max(SILENCE_DB, 10 * Math.log10(power));
+interface Split {
+  cost: number;
+  /** The start of each segment. */
+  startTimesMs: number[];
 }
 
-/** Prefers the latest pause, because each segment takes one of the 64 notification slots. */
-function findCutMs(clip: AudioClip): number {
-  const latestCutMs = Math.min(MAX_SEGMENT_MS, getDurationMs(clip) - MIN_SEGMENT_MS);
-  const candidates = [];
-  for (let timeMs = latestCutMs; timeMs >= MIN_SEGMENT_MS; timeMs -= CUT_STEP_MS) {
-    candidates.push({ timeMs, levelDb: measureLevelDb(clip, timeMs) });
-  }
-  const pauseLevelDb = Math.min(...candidates.map(({ levelDb }) => levelDb)) + PAUSE_TOLERANCE_DB;
-
-  let index = candidates.findIndex(({ levelDb }) => levelDb <= pauseLevelDb);
-  // Move back to the quietest point of that pause.
-  while (index + 1 < candidates.length && candidates[index + 1].levelDb < candidates[index].levelDb)
-    index += 1;
-  return candidates[index].timeMs;
+function measurePower({ samples }: AudioClip): number {
+  return samples.reduce((total, sample) => total + sample * sample, 0) / samples.length;
 }
 
-/** Returns consecutive parts of `clip`, each short enough for an iOS notification. */
+/** Returns the cheapest of `splits` whose last segment can extend to `endMs`. */
+function findCheapestSplit(splits: Split[], endMs: number): Split {
+  return splits
+    .filter(({ startTimesMs }) => endMs - startTimesMs[startTimesMs.length - 1] <= MAX_SEGMENT_MS)
+    .reduce((cheapest, split) => (split.cost < cheapest.cost ? split : cheapest));
+}
+
+/**
+ * Returns consecutive parts of `clip`, each short enough for an iOS notification. A cut costs the power around
+ * it relative to the whole clip's, and dynamic programming finds the cuts with the lowest total.
+ */
 export function splitAtPauses(clip: AudioClip): AudioClip[] {
-  if (getDurationMs(clip) <= MAX_SEGMENT_MS) return [clip];
-  const cutMs = findCutMs(clip);
-  return [sliceClip(clip, 0, cutMs), ...splitAtPauses(sliceClip(clip, cutMs, Infinity))];
+  const durationMs = getDurationMs(clip);
+  const meanPower = measurePower(clip);
+  const splits: Split[] = [{ cost: 0, startTimesMs: [0] }];
+
+  for (let cutMs = POWER_WINDOW_MS; cutMs < durationMs; cutMs += CUT_STEP_MS) {
+    const power = measurePower(sliceClip(clip, cutMs - POWER_WINDOW_MS / 2, cutMs + POWER_WINDOW_MS / 2));
+    const { cost, startTimesMs } = findCheapestSplit(splits, cutMs);
+    splits.push({ cost: cost + BASE_CUT_COST + power / meanPower, startTimesMs: [...startTimesMs, cutMs] });
+  }
+
+  const { startTimesMs } = findCheapestSplit(splits, durationMs);
+  return startTimesMs.map((startMs, index) => sliceClip(clip, startMs, startTimesMs[index + 1] ?? Infinity));
 }

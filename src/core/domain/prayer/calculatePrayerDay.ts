@@ -23,6 +23,11 @@ const RAMADAN_ISHA_INTERVAL_MINUTES = 120;
 const LATITUDE_STEP_DEGREES = 0.5;
 /** The sun rises, casts the Asr shadow and sets on every day at this latitude. */
 const TEMPERATE_LATITUDE_DEGREES = 45;
+/** A degree short of the pole, since refraction keeps the sun visible just below the horizon. */
+const SUNSET_LIMIT_DEGREES = 89;
+const AXIAL_TILT_DEGREES = 23.44;
+const DAYS_PER_YEAR = 365.2422;
+const REFERENCE_SOLSTICE = '2027-06-21';
 
 const LIBRARY_METHODS = {
   MWL: 'MuslimWorldLeague',
@@ -87,6 +92,13 @@ function isAscending(times: Times): boolean {
   return TIME_NAMES.slice(1).every((name, previousIndex) => times[name] > times[TIME_NAMES[previousIndex]]);
 }
 
+/** Returns about the highest latitude at which the sun rises and sets on `date`, where a search can start. */
+function estimatePolarLimit(date: CivilDate): number {
+  const yearFraction = countDaysBetween(REFERENCE_SOLSTICE, date) / DAYS_PER_YEAR;
+  const declination = AXIAL_TILT_DEGREES * Math.cos(2 * Math.PI * yearFraction);
+  return SUNSET_LIMIT_DEGREES - Math.abs(declination);
+}
+
 /** Returns the six times of `date` in the location's time zone, whatever the phone's. */
 export function calculatePrayerDay(settings: PrayerSettings, date: CivilDate): PrayerDay {
   const { lat, lon, timezone, offsets } = settings;
@@ -99,7 +111,8 @@ export function calculatePrayerDay(settings: PrayerSettings, date: CivilDate): P
 
   let latitude = lat;
   while (!isAscending(times) && Math.abs(latitude) > TEMPERATE_LATITUDE_DEGREES) {
-    latitude -= Math.sign(lat) * LATITUDE_STEP_DEGREES;
+    const nextDegrees = Math.min(Math.abs(latitude) - LATITUDE_STEP_DEGREES, estimatePolarLimit(date));
+    latitude = Math.sign(lat) * nextDegrees;
     times = calculateTimes(new Coordinates(latitude, lon), solarDate, parameters);
   }
 

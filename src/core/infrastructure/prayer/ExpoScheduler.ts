@@ -36,7 +36,8 @@ function getNotificationPermissionStatus(response: NotificationPermissionsStatus
 }
 
 function readAlarm(notification: Notification): Alarm | undefined {
-  return alarmSchema.safeParse(notification.request.content.data?.alarm).data;
+  const json = notification.request.content.data?.alarmJson;
+  return typeof json === 'string' ? alarmSchema.safeParse(JSON.parse(json)).data : undefined;
 }
 
 function createContent(alarm: Alarm): NotificationContentInput {
@@ -47,7 +48,8 @@ function createContent(alarm: Alarm): NotificationContentInput {
     sound: sound.type === 'adhan' ? sound.fileName : sound.type === 'default',
     interruptionLevel: kind === 'reminder' ? 'active' : 'timeSensitive',
     priority: AndroidNotificationPriority.HIGH,
-    data: { alarm },
+    // As one string, the alarm returns unchanged from either platform's native types.
+    data: { alarmJson: JSON.stringify(alarm) },
   };
 }
 

@@ -1,4 +1,76 @@
 import type { adhkar as english } from '../en/adhkar';
 import type { ArabicTranslation } from '../types';
 
-export const adhkar: ArabicTranslation<typeof english> = {};
+export const adhkar: ArabicTranslation<typeof english> = {
+  book: 'حصن المسلم',
+  dhikrCount_zero: 'لا أذكار',
+  dhikrCount_one: 'ذكر واحد',
+  dhikrCount_two: 'ذكران',
+  dhikrCount_few: '{{count}} أذكار',
+  dhikrCount_many: '{{count}} ذكرًا',
+  dhikrCount_other: '{{count}} ذكر',
+  repeatCount_zero: 'بلا تكرار',
+  repeatCount_one: 'مرة واحدة',
+  repeatCount_two: 'مرتان',
+  repeatCount_few: '{{count}} مرات',
+  repeatCount_many: '{{count}} مرة',
+  repeatCount_other: '{{count}} مرة',
+  countOfTotal: '{{done}} من {{total}}',
+  completed: 'تمّت',
+  daily: {
+    morning: { name: 'الصباح', title: 'أذكار الصباح' },
+    evening: { name: 'المساء', title: 'أذكار المساء' },
+  },
+  shortcuts: { sleep: 'النوم', afterPrayer: 'بعد الصلاة' },
+  tabs: { label: 'قوائم الأذكار', chapters: 'كل الأبواب', favourites: 'المفضلة' },
+  search: {
+    field: 'ابحث في الأذكار',
+    chapters: 'الأبواب ({{total}})',
+    texts: 'في النص ({{total}})',
+    emptyTitle: 'لا نتائج',
+    emptyMessage: 'جرّب اسم مناسبة مثل «السفر»، أو كلمات من الذكر.',
+  },
+  favourites: {
+    add: 'إضافة إلى المفضلة',
+    remove: 'إزالة من المفضلة',
+    removed: 'أُزيل من المفضلة',
+    emptyTitle: 'لا أذكار مفضلة بعد',
+    emptyMessage: 'اضغط النجمة بجانب الذكر ليظهر هنا.',
+    emptyAction: 'تصفّح الأبواب',
+  },
+  counter: {
+    label: 'العدّاد، {{value}}',
+    reset: 'تصفير العدّادات',
+    progress: 'التقدّم في الباب',
+    restart: 'ابدأ من جديد',
+    restartTitle: 'بدء هذا الباب من جديد؟',
+    restartMessage: 'تعود عدّاداته إلى الصفر، وتبقى أذكارك المفضلة.',
+    completedTitle: 'أتممت الأذكار',
+    completedMessage: 'تقبّل الله منك.',
+  },
+  narratedBy: 'رواه {{name}}',
+  collections: {
+    bukhari: 'البخاري',
+    muslim: 'مسلم',
+    abuDawud: 'أبو داود',
+    tirmidhi: 'الترمذي',
+    ibnMajah: 'ابن ماجه',
+    ahmad: 'أحمد',
+    tabarani: 'الطبراني',
+    ibnAlSunni: 'ابن السني',
+  },
+  reminders: {
+    title: 'تذكير الأذكار',
+    intro: 'يصلك إشعار كل يوم في الوقت الذي تختاره. اضغط عليه لتفتح الأذكار.',
+    morning: {
+      toggle: 'تذكير الصباح',
+      time: 'وقت الصباح',
+      footer: 'تُقال أذكار الصباح عادةً بين الفجر وطلوع الشمس.',
+    },
+    evening: {
+      toggle: 'تذكير المساء',
+      time: 'وقت المساء',
+      footer: 'تُقال أذكار المساء عادةً بين العصر وغروب الشمس.',
+    },
+  },
+};

@@ -26,3 +26,13 @@ test('plan states', async ({ app }) => {
     await captureScene(app, `khatma-${state}`);
   }
 });
+
+test('home card', async ({ app }) => {
+  await app.launch('/');
+  await app.getControl(/^Evening adhkar/).scrollIntoViewIfNeeded();
+  await captureScene(app, 'khatma-home-invitation');
+  await app.runAction('Sample khatma plan');
+  await app.runAction('Sample adhkar progress');
+  await app.getControl(/^Evening adhkar/).scrollIntoViewIfNeeded();
+  await captureScene(app, 'khatma-home-portion');
+});

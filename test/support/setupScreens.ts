@@ -15,6 +15,9 @@ jest.mock('react-native-reanimated/mock', () => {
   return { ...reanimated, __esModule: true, default: { ...reanimated.default } };
 });
 
+// The picker's Android entry requires native modules that jest-expo lacks. Tests fire `valueChange` on this view.
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+
 // FlashList measures its views natively. These sizes give it a phone's viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -10,6 +10,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/providers/LanguageProvider';
+import { useServices } from '@/providers/ServicesProvider';
 
 // The terms of the Complex, Tanzil and GeoNames ask for a link as well as the name.
 const SECTIONS = [
@@ -26,6 +27,7 @@ const SECTIONS = [
     name: 'content',
     sources: [
       { name: 'hisn', icon: 'sunrise' },
+      { name: 'adhan', icon: 'bell' },
       { name: 'geonames', icon: 'map-pin', address: 'www.geonames.org' },
       { name: 'calculation', icon: 'compass' },
     ],
@@ -41,7 +43,9 @@ const SECTIONS = [
 ] as const;
 
 export default function CreditsScreen(): ReactNode {
-  const { t } = useLocale();
+  const { t, formatter, language } = useLocale();
+  const { adhanVoices } = useServices();
+  const voiceNames = formatter.joinDetails(...adhanVoices.map(({ name }) => name[language]));
   return (
     <Screen>
       <StackHeader title={t('settings.links.credits')} />
@@ -59,7 +63,7 @@ export default function CreditsScreen(): ReactNode {
                 key={source.name}
                 icon={source.icon}
                 title={t(`settings.credits.${source.name}.title`)}
-                body={t(`settings.credits.${source.name}.body`)}
+                body={t(`settings.credits.${source.name}.body`, { voiceNames })}
               >
                 {'address' in source && <WebsiteLink address={source.address} />}
               </InfoRow>

@@ -46,7 +46,7 @@ export const settings: ArabicTranslation<typeof english> = {
     summary: 'بلا حساب ولا إعلانات ولا تتبّع ولا تحليلات.',
     library: {
       title: 'مكتبتك تبقى على هذا الهاتف',
-      body: 'العلامات والتدبّرات والفواصل والخطط وتقدّمك محفوظة هنا فقط، ولا تدخل في النسخ السحابي لهاتفك.',
+      body: 'العلامات والتدبّرات والفواصل والخطط وتقدّمك محفوظة هنا فقط، ولا تدخل في النسخ السحابي لهاتفك، إلا نصوص أدوات الشاشة الرئيسية على الآيفون.',
     },
     microphone: {
       title: 'صوتك لا يُسجَّل',
@@ -66,7 +66,7 @@ export const settings: ArabicTranslation<typeof english> = {
     },
     backup: {
       title: 'لا نسخ احتياطي إلا بطلبك',
-      body: 'تُنسخ مكتبتك وإعداداتك إلى مجلد خاص في حسابك على Google Drive، أو إلى ملف تختاره. ولا يرى التطبيق شيئًا آخر من ملفاتك.',
+      body: 'تُنسخ مكتبتك وإعداداتك، ومنها موقعك المحفوظ، إلى مجلد خاص في حسابك على Google Drive، أو إلى ملف تختاره. ولا يرى التطبيق شيئًا آخر من ملفاتك.',
     },
     permissions: 'مراجعة الأذونات',
   },
@@ -102,6 +102,7 @@ export const settings: ArabicTranslation<typeof english> = {
       title: 'مواقيت الصلاة والقبلة',
       body: 'مكتبة Adhan من Batoul Apps، ومكتبة SunCalc، والنموذج المغناطيسي العالمي.',
     },
+    adhan: { title: 'الأذان', body: 'التسجيلات: {{voiceNames}}' },
     fonts: {
       title: 'الخطوط',
       body: 'خط أميري، وخط Inter، وخط IBM Plex Sans Arabic، برخصة SIL للخطوط المفتوحة.',

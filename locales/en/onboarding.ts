@@ -14,10 +14,10 @@ export const onboarding = {
   },
   location: {
     title: 'Where do you pray?',
-    message: 'Prayer times and the Qibla are worked out on this phone. You can also set this later.',
+    message: 'Choose a place and a calculation method for your prayer times, now or later.',
   },
   alerts: {
     title: 'Hear the adhan',
-    message: 'Be called at each prayer, even when the app is closed.',
+    message: 'Know when it is time to pray.',
   },
 } as const;

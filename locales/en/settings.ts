@@ -44,7 +44,7 @@ export const settings = {
     summary: 'No account, ads, tracking or analytics.',
     library: {
       title: 'Your library stays on this phone',
-      body: 'Bookmarks, reflections, ribbons, plans and progress are stored only here. They are left out of your phone’s cloud backup.',
+      body: 'Bookmarks, reflections, ribbons, plans and progress are stored only here. They are left out of your phone’s cloud backup, apart from the text of the widgets on iPhone.',
     },
     microphone: {
       title: 'Your voice is never recorded',
@@ -64,7 +64,7 @@ export const settings = {
     },
     backup: {
       title: 'Backup runs only when you ask',
-      body: 'It copies your library and settings to a private folder in your own Google Drive, or to a file you choose. The app cannot see anything else in your Drive.',
+      body: 'It copies your library and settings, including your saved location, to a private folder in your own Google Drive, or to a file you choose. The app cannot see anything else in your Drive.',
     },
     permissions: 'Review permissions',
   },
@@ -100,6 +100,7 @@ export const settings = {
       title: 'Prayer times and Qibla',
       body: 'Adhan by Batoul Apps, SunCalc, and the World Magnetic Model.',
     },
+    adhan: { title: 'The adhan', body: 'Recordings: {{voiceNames}}' },
     fonts: {
       title: 'Fonts',
       body: 'Inter, IBM Plex Sans Arabic and Amiri, under the SIL Open Font License.',

@@ -52,8 +52,12 @@ it('lists the five prayers', async () => {
 });
 
 it.each([
-  ['reading', ['Continue reading', 'Al-Mulk', 'Page 562', 'Today: pp. 1–21'], 'qurancompanion://reader'],
-  ['listening', ['Listening', 'Ya-Sin', 'Test reciter', 'Tap to resume'], 'qurancompanion://player?resume=1'],
+  ['reading', ['Continue reading', 'Al-Mulk', 'Page 562', 'Today: pp. 1–21'], 'qurancompanion:///reader'],
+  [
+    'listening',
+    ['Listening', 'Ya-Sin', 'Test reciter', 'Tap to resume'],
+    'qurancompanion:///player?resume=1',
+  ],
 ] as const)('draws the %s widget with its link and label', async (kind, expectedTexts, uri) => {
   const { light } = await publishWidget(kind, createSampleSnapshot(kind));
   expect(listTexts(light)).toEqual(expectedTexts);

@@ -97,8 +97,12 @@ it('ends the prayer timeline with no times', async () => {
 });
 
 it.each([
-  ['reading', ['Continue reading', 'Al-Mulk', 'Page 562', 'Today: pp. 1–21'], 'qurancompanion://reader'],
-  ['listening', ['Listening', 'Ya-Sin', 'Test reciter', 'Tap to resume'], 'qurancompanion://player?resume=1'],
+  ['reading', ['Continue reading', 'Al-Mulk', 'Page 562', 'Today: pp. 1–21'], 'qurancompanion:///reader'],
+  [
+    'listening',
+    ['Listening', 'Ya-Sin', 'Test reciter', 'Tap to resume'],
+    'qurancompanion:///player?resume=1',
+  ],
 ] as const)('draws the %s widget with its link', async (kind, expectedTexts, url) => {
   const tree = await renderWidget(kind, createSampleSnapshot(kind));
   expect(listTexts(tree)).toEqual(expectedTexts);

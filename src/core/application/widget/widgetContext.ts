@@ -17,5 +17,5 @@ export interface WidgetContext {
 }
 
 export function createDeepLink(path: string): string {
-  return `qurancompanion://${path}`;
+  return `qurancompanion:///${path}`;
 }

@@ -43,7 +43,7 @@ describe('prayer entries', () => {
   it('show no time once the covered days have passed', () => {
     const context = createWidgetContext();
     expect(selectContent(createPrayerEntries(MAKKAH, context), context.now + 8 * DAY_MS)).toEqual({
-      url: 'qurancompanion://prayer',
+      url: 'qurancompanion:///prayer',
       title: 'Prayer times',
       headline: 'Open to update',
       detail: 'Tap to load this week’s times.',

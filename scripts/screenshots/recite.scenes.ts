@@ -11,11 +11,16 @@ async function speak(app: PreviewApp, script: string): Promise<void> {
   await app.page.waitForTimeout(script.split(' ').length * 330 + 1500);
 }
 
+async function downloadModel(app: PreviewApp): Promise<void> {
+  await app.getControl(/^Download model/).click();
+  await app.getText('Recitation model').waitFor({ state: 'hidden' });
+}
+
 test('tab', async ({ app }) => {
   await app.launch('/recite', { controls: { network: 'offline' } });
   await captureScene(app, 'recite-tab-offline');
   await app.setControl('network', 'wifi');
-  await app.runAction('Install recitation model');
+  await downloadModel(app);
   await app.runAction('Add sample recitations');
   await app.runAction('Add sample library');
   await captureScene(app, 'recite-tab');
@@ -32,11 +37,12 @@ test('tab', async ({ app }) => {
 test('setup', async ({ app }) => {
   await app.launch('/recitation?from=1:1&to=1:7', { controls: { 'microphone permission': 'blocked' } });
   await captureScene(app, 'recite-model-absent');
-  await app.runAction('Install recitation model');
+  await downloadModel(app);
   await captureScene(app, 'recite-microphone-blocked');
   await app.setControl('recitation fault', 'broken model');
-  await app.setControl('microphone permission', 'granted');
-  await app.runAction('Install recitation model');
+  await app.setControl('microphone permission', 'undetermined');
+  await app.page.evaluate(() => devBridge.queryClient?.invalidateQueries());
+  await app.getControl('Allow the microphone').click();
   await captureScene(app, 'recite-model-failed');
   await app.getControl('Reveal by tap').click();
   for (let count = 0; count < 6; count += 1) await app.getControl('Next word').click();
@@ -46,7 +52,7 @@ test('setup', async ({ app }) => {
 
 test('recitation', async ({ app }) => {
   await app.launch('/recitation?from=67:1&to=67:12');
-  await app.runAction('Install recitation model');
+  await downloadModel(app);
   await captureScene(app, 'recite-microphone-request');
   await app.getControl('Allow the microphone').click();
   await app.getText('Begin when you are ready.').waitFor();

@@ -8,7 +8,6 @@ import { SectionTitle } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormattedDate } from '@/hooks/library/useFormattedDate';
 import { useLocale } from '@/providers/LanguageProvider';
-
 import type { AyahRange } from '@/src/core/domain/quran/types';
 import {
   calculateAccuracy,

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { NumberBadge } from '@/components/ui/NumberBadge';
 import { SearchField } from '@/components/ui/SearchField';
-import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLocale } from '@/providers/LanguageProvider';

@@ -41,7 +41,7 @@ describe('the Recite tab', () => {
     device.network.setConnectionType('offline');
     await launchApp('/recite', { device });
     expect(await screen.findByText(/needs connection/i)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Download model/)).toBeOnTheScreen();
+    expect(screen.getByText('Recitation model')).toBeOnTheScreen();
   });
 
   it('opens ayahs typed in Arabic-Indic digits', async () => {

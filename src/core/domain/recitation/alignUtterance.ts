@@ -24,15 +24,20 @@ interface Gap {
   hasUntrustedMatch: boolean;
 }
 
-/** The last token of an incomplete utterance may be half a word, so it counts only as the correct next word. */
-function dropUnfinishedMatch(matches: Match[], startPosition: number, tokenCount: number): Match[] {
-  const last = matches.at(-1);
-  if (!last || last.tokenIndex + last.tokenCount < tokenCount) return matches;
-  const previous = matches.at(-2) ?? { tokenIndex: 0, tokenCount: 0, position: startPosition, wordCount: 0 };
-  const isNextWord =
-    last.tokenIndex === previous.tokenIndex + previous.tokenCount &&
-    last.position === previous.position + previous.wordCount;
-  return isNextWord && last.quality === 'correct' ? matches : matches.slice(0, -1);
+/** An incomplete utterance may end in half a word, so it counts only up to its last correct word in sequence. */
+function dropUnconfirmedMatches(matches: Match[], startPosition: number): Match[] {
+  const isInSequence = matches.map(({ tokenIndex, position, quality }, index) => {
+    const previous =
+      index > 0
+        ? matches[index - 1]
+        : { tokenIndex: 0, tokenCount: 0, position: startPosition, wordCount: 0 };
+    return (
+      quality === 'correct' &&
+      tokenIndex === previous.tokenIndex + previous.tokenCount &&
+      position === previous.position + previous.wordCount
+    );
+  });
+  return matches.slice(0, isInSequence.lastIndexOf(true) + 1);
 }
 
 /** Returns the gap before each trusted word match, and then the gap that ends the utterance. */
@@ -81,7 +86,7 @@ export function alignUtterance(
   isComplete: boolean,
 ): UtteranceResult {
   const bestMatches = findBestMatches(passage, start, tokens, isComplete);
-  const matches = isComplete ? bestMatches : dropUnfinishedMatch(bestMatches, start.position, tokens.length);
+  const matches = isComplete ? bestMatches : dropUnconfirmedMatches(bestMatches, start.position);
   const trustedMatches = selectTrustedMatches(matches, start.position, tokens.length);
   const wordMatches = trustedMatches.filter((match) => match.wordCount > 0);
   const gaps = listGaps(tokens, matches, new Set(trustedMatches));

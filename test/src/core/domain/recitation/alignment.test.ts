@@ -133,6 +133,12 @@ describe('partial hypotheses', () => {
     expect(formatVerdicts(tracker)).toBe('ccp');
   });
 
+  it("reveals nothing for a word of the isti'adhah that the passage also contains", async () => {
+    const tracker = await createTracker('113:1');
+    tracker.applyTranscript('أعوذ با', 'partial');
+    expect(tracker.progress.getState().revealedCount).toBe(0);
+  });
+
   it('flags nothing where a long utterance is cut and overlapped', async () => {
     const tracker = await createTracker('110:2');
     tracker.applyTranscript('ورأيت الناس يدخلون في دي', 'cut');

@@ -115,7 +115,7 @@ export function Cabinet({ selectedMaterial, onSelect }: CabinetProps): ReactNode
       ))}
       {size && samples && (
         <SceneBoundary fallback={<FlatSamples cellHeight={cellHeight} />}>
-          <CabinetScene samples={samples} beadRadiusPoints={Math.min(size.width / 18, 26)} />
+          <CabinetScene samples={samples} beadRadiusPoints={Math.min(size.width / 19, 26)} />
         </SceneBoundary>
       )}
     </View>

@@ -46,12 +46,12 @@ function StatusLine({ state }: { state: MisbahaState }): ReactNode {
 export function CountDisplay({ state }: { state: MisbahaState }): ReactNode {
   const { t, formatter } = useLocale();
   const ringSize = Math.min(useWindowDimensions().height * 0.18, MAX_RING_SIZE);
-  const discSize = ringSize - 2 * RING_STROKE_WIDTH;
+  const discSize = ringSize - 3.5 * RING_STROKE_WIDTH;
   const { countInRound, isTargetReached } = getRoundProgress(state);
   const phrase = getTasbihPhrase(state);
 
   return (
-    <View className="select-none items-center px-4">
+    <View className="items-center px-4">
       {phrase && (
         <Text typeface="dhikr" size={32} align="center" maxScale={1}>
           {phrase}
@@ -65,7 +65,7 @@ export function CountDisplay({ state }: { state: MisbahaState }): ReactNode {
           >
             <Text
               testID="misbaha-count"
-              size={ringSize * (countInRound < 1000 ? 0.33 : 0.24)}
+              size={ringSize * (countInRound < 1000 ? 0.32 : 0.22)}
               weight="bold"
               color={isTargetReached ? 'onAccent' : 'foreground'}
               maxScale={1}

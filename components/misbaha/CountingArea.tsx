@@ -14,6 +14,7 @@ import { getRoundProgress, type MisbahaState } from '@/src/core/domain/misbaha/m
 import { CountDisplay } from './CountDisplay';
 import { FlatStrand } from './FlatStrand';
 import { SceneBoundary } from './SceneBoundary';
+import { StageGlow } from './StageGlow';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'activate' }];
 
@@ -50,6 +51,7 @@ export function CountingArea({ state }: { state: MisbahaState }): ReactNode {
       >
         <CountDisplay state={state} />
         <View testID="misbaha-stage" onLayout={handleLayout} className="flex-1">
+          <StageGlow />
           {/* Inline requires evaluate three here, after the first layout, so the screen opens without waiting. */}
           {stage && (
             <SceneBoundary fallback={<FlatStrand material={material} />}>

@@ -11,6 +11,9 @@ function storeState({ page }: PreviewApp, state: MisbahaState): Promise<void> {
   }, state);
 }
 
+/** Each count puts the tassel or a separator in another position. */
+const STYLE_COUNTS = [0, 33, 12, 1, 35, 21, 66, 32];
+
 test('eight styles', async ({ app }) => {
   await app.launch('/misbaha');
   await app.page.locator('canvas').waitFor();
@@ -19,7 +22,7 @@ test('eight styles', async ({ app }) => {
     await app.updatePreferences({ theme: index % 2 === Math.floor(index / 4) ? 'dark' : 'light' });
     await storeState(app, {
       styleId: getStyleId(material),
-      count: [0, 33, 12, 1, 34, 21, 66, 32][index],
+      count: STYLE_COUNTS[index],
       target: 33,
     });
     shots.push(await takeShot(app));

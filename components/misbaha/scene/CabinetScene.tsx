@@ -10,7 +10,7 @@ import { Meshes, SceneCanvas } from './SceneCanvas';
 
 const BEAD_OFFSETS = [-1, 0, 1];
 /** The angle between neighbouring beads, in radians, which makes a sample hang like a strand. */
-const BEND_ANGLE = 0.42;
+const BEND_ANGLE = 0.28;
 
 export interface CabinetSample {
   material: BeadMaterial;
@@ -25,7 +25,7 @@ interface CabinetSceneProps {
 }
 
 function placeSample({ material, x, y }: CabinetSample, beadRadiusPoints: number): Placement[] {
-  const arcRadius = (0.98 * BEAD_SHAPES[material].halfLength) / Math.sin(BEND_ANGLE / 2);
+  const arcRadius = BEAD_SHAPES[material].halfLength / Math.sin(BEND_ANGLE / 2);
   return BEAD_OFFSETS.map((offset) => {
     const angle = offset * BEND_ANGLE;
     return alignWithCord({

@@ -1,14 +1,7 @@
-import {
-  Euler,
-  InstancedBufferAttribute,
-  InstancedMesh,
-  Matrix4,
-  PlaneGeometry,
-  type BufferGeometry,
-  type ShaderMaterial,
-} from 'three';
+import type { BufferGeometry, InstancedBufferAttribute, ShaderMaterial } from 'three';
 
 import { createShadowMaterial } from './materials';
+import { THREE } from './three';
 
 export interface Placement {
   x: number;
@@ -22,16 +15,16 @@ export interface Placement {
   seed?: number;
 }
 
-const matrix = new Matrix4();
-const rotation = new Euler();
+const matrix = new THREE.Matrix4();
+const rotation = new THREE.Euler();
 
 /** Up to `capacity` copies of one solid, in one draw call. It owns its geometry and material. */
-export class Instances extends InstancedMesh<BufferGeometry, ShaderMaterial> {
+export class Instances extends THREE.InstancedMesh<BufferGeometry, ShaderMaterial> {
   private readonly seeds: InstancedBufferAttribute;
 
   constructor(geometry: BufferGeometry, material: ShaderMaterial, capacity: number) {
     super(geometry, material, capacity);
-    this.seeds = new InstancedBufferAttribute(new Float32Array(capacity * 3), 3);
+    this.seeds = new THREE.InstancedBufferAttribute(new Float32Array(capacity * 3), 3);
     geometry.setAttribute('instanceSeed', this.seeds);
     // three computes the bounds of an instanced mesh only once, and these instances move.
     this.frustumCulled = false;
@@ -61,7 +54,7 @@ export function alignWithCord(placement: Placement & { angle: number }): Placeme
 }
 
 export function createShadows(capacity: number): Instances {
-  return new Instances(new PlaneGeometry(3.2, 3.2), createShadowMaterial(), capacity);
+  return new Instances(new THREE.PlaneGeometry(3.2, 3.2), createShadowMaterial(), capacity);
 }
 
 /** Returns the shadow of a bead, which falls behind it and away from the lamp. */

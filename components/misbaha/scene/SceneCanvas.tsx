@@ -3,6 +3,8 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { StyleSheet, View } from 'react-native';
 import type { WebGLRenderer } from 'three';
 
+import { subscribeToForeground } from '@/providers/subscribeToForeground';
+
 import type { Instances } from './Instances';
 
 /** Fiber sizes an orthographic camera so that one unit is one point, with the origin in the centre. */
@@ -16,8 +18,12 @@ function throwOnShaderError({ gl }: { gl: WebGLRenderer }): void {
 
 /** Draws each frame. An error in an animation frame would end the app, so it is rethrown to the error boundary. */
 function GuardedRenderer(): null {
+  const invalidate = useThree((state) => state.invalidate);
   const [error, setError] = useState<unknown>(null);
   if (error) throw error;
+
+  // A frame that was due while the app was in the background may not have reached the surface.
+  useEffect(() => subscribeToForeground(() => invalidate()), [invalidate]);
 
   useFrame(({ gl, scene, camera }) => {
     try {

@@ -1,5 +1,6 @@
 import { useFrame, useThree } from '@react-three/fiber/native';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { StrandMotion } from '@/src/core/application/misbaha/StrandMotion';
 import type { BeadMaterial } from '@/src/core/domain/misbaha/beadStyles';
@@ -9,6 +10,8 @@ import { createStrandModel } from './createStrandModel';
 import { Meshes, SceneCanvas } from './SceneCanvas';
 
 const FIRST_FRAME_DURATION_S = 1 / 60;
+/** The canvas reaches this many points under the controls, so that its edge never cuts the tassel. */
+const BOTTOM_OVERFLOW = 130;
 
 interface StrandSceneProps {
   material: BeadMaterial;
@@ -30,13 +33,19 @@ function Strand({ material, stage, motion }: StrandSceneProps): ReactNode {
     if (isMoving.current) invalidate();
   });
 
-  return <Meshes meshes={model.meshes} scale={stage.beadRadiusPoints} />;
+  return (
+    <group position={[0, BOTTOM_OVERFLOW / 2, 0]}>
+      <Meshes meshes={model.meshes} scale={stage.beadRadiusPoints} />
+    </group>
+  );
 }
 
 export const StrandScene = memo(function StrandScene(props: StrandSceneProps): ReactNode {
   return (
-    <SceneCanvas>
-      <Strand {...props} />
-    </SceneCanvas>
+    <View pointerEvents="none" className="absolute inset-0" style={{ bottom: -BOTTOM_OVERFLOW }}>
+      <SceneCanvas>
+        <Strand {...props} />
+      </SceneCanvas>
+    </View>
   );
 });

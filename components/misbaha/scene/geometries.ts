@@ -1,14 +1,8 @@
-import {
-  BufferGeometry,
-  CatmullRomCurve3,
-  Float32BufferAttribute,
-  SplineCurve,
-  TubeGeometry,
-  Vector2,
-  Vector3,
-} from 'three';
+import type { BufferGeometry } from 'three';
 
 import type { BeadShape } from '@/src/core/domain/misbaha/beadStyles';
+
+import { THREE } from './three';
 
 const CORD_RADIUS = 0.065;
 
@@ -43,15 +37,15 @@ function revolveProfile(
     }
   });
 
-  const indexed = new BufferGeometry().setIndex(indices);
-  indexed.setAttribute('position', new Float32BufferAttribute(positions, 3));
+  const indexed = new THREE.BufferGeometry().setIndex(indices);
+  indexed.setAttribute('position', new THREE.Float32BufferAttribute(positions, 3));
   const geometry = isFaceted ? indexed.toNonIndexed() : indexed;
   geometry.computeVertexNormals();
   return geometry;
 }
 
 function smoothProfile(controlRings: Ring[], ringCount: number): Ring[] {
-  const spline = new SplineCurve(controlRings.map(([radius, y]) => new Vector2(radius, y)));
+  const spline = new THREE.SplineCurve(controlRings.map(([radius, y]) => new THREE.Vector2(radius, y)));
   return spline.getPoints(ringCount - 1).map(({ x, y }) => [x, y]);
 }
 
@@ -89,14 +83,14 @@ export function createSeparatorGeometry(): BufferGeometry {
 /** The long bead that closes the loop. */
 export function createImamGeometry(): BufferGeometry {
   const rings: Ring[] = [
-    [0.05, -2.95],
-    [0.3, -2.85],
-    [0.22, -2.62],
-    [0.42, -2.3],
-    [0.5, -1.85],
-    [0.33, -1.3],
-    [0.2, -1],
-    [0.27, -0.8],
+    [0.05, -2.58],
+    [0.3, -2.5],
+    [0.22, -2.3],
+    [0.42, -2.03],
+    [0.5, -1.65],
+    [0.33, -1.18],
+    [0.2, -0.93],
+    [0.27, -0.76],
     [0.1, -0.5],
   ];
   return revolveProfile(smoothProfile(rings, 33), { segmentCount: 24 });
@@ -104,31 +98,31 @@ export function createImamGeometry(): BufferGeometry {
 
 export function createTasselCapGeometry(): BufferGeometry {
   const rings: Ring[] = [
-    [0.3, -3.72],
-    [0.43, -3.66],
-    [0.39, -3.54],
-    [0.36, -3.3],
-    [0.14, -3.1],
-    [0.16, -2.99],
-    [0.05, -2.9],
+    [0.3, -3.24],
+    [0.43, -3.19],
+    [0.39, -3.08],
+    [0.36, -2.88],
+    [0.14, -2.71],
+    [0.16, -2.62],
+    [0.05, -2.54],
   ];
   return revolveProfile(smoothProfile(rings, 19), { segmentCount: 24 });
 }
 
 export function createTasselGeometry(): BufferGeometry {
   const rings: Ring[] = [
-    [0.02, -6.12],
-    [0.5, -6.08],
-    [0.74, -5.95],
-    [0.7, -5.5],
-    [0.58, -4.6],
-    [0.44, -3.95],
-    [0.3, -3.6],
+    [0.02, -5.28],
+    [0.5, -5.24],
+    [0.74, -5.13],
+    [0.7, -4.75],
+    [0.58, -3.98],
+    [0.44, -3.43],
+    [0.3, -3.13],
   ];
   return revolveProfile(smoothProfile(rings, 13), { segmentCount: 88, ribCount: 22, ribDepth: 0.14 });
 }
 
 export function createCordGeometry(points: { x: number; y: number }[]): BufferGeometry {
-  const curve = new CatmullRomCurve3(points.map(({ x, y }) => new Vector3(x, y, 0)));
-  return new TubeGeometry(curve, 32, CORD_RADIUS, 6);
+  const curve = new THREE.CatmullRomCurve3(points.map(({ x, y }) => new THREE.Vector3(x, y, 0)));
+  return new THREE.TubeGeometry(curve, 32, CORD_RADIUS, 6);
 }

@@ -1,8 +1,9 @@
-import { Color, ShaderMaterial } from 'three';
+import type { ShaderMaterial } from 'three';
 
 import type { BeadColors } from '@/constants/beads';
 
 import { SURFACE_SHADERS, type SurfaceName } from './surfaceShaders';
+import { THREE } from './three';
 
 // three's own image-based lighting renders into half-float targets, which OpenGL ES 3.0 does not guarantee, and
 // expo-gl has no multisampled ones. These shaders compute the lamps and the markings, and sample no texture.
@@ -72,14 +73,14 @@ const LIGHTING_FUNCTIONS = /* glsl */ `
 
   vec3 studioLight(vec3 ray, float roughness) {
     float horizon = smoothstep(-0.25 - roughness, 0.3 + roughness, ray.y);
-    return mix(vec3(0.2, 0.16, 0.13), vec3(0.85, 0.9, 1.0), horizon)
-      + vec3(1.0, 0.97, 0.92) * 34.0 * softbox(ray, KEY_DIRECTION, vec2(0.3, 0.24), roughness)
+    return mix(vec3(0.1, 0.08, 0.06), vec3(0.5, 0.52, 0.58), horizon)
+      + vec3(1.0, 0.97, 0.92) * 48.0 * softbox(ray, KEY_DIRECTION, vec2(0.3, 0.24), roughness)
       + vec3(0.8, 0.9, 1.0) * 5.0 * softbox(ray, RIM_DIRECTION, vec2(0.16, 0.75), roughness);
   }
 
   vec3 shadeSurface(Surface surface, vec3 normal, vec3 view, float facing) {
     float key = pow(max(dot(normal, KEY_DIRECTION) * 0.75 + 0.25, 0.0), 1.4);
-    vec3 diffuse = surface.albedo * (0.2 + 1.35 * key + 0.14 * max(-normal.y, 0.0));
+    vec3 diffuse = surface.albedo * (0.15 + 1.5 * key + 0.12 * max(-normal.y, 0.0));
     vec3 reflectance = mix(vec3(surface.reflectance), surface.albedo, surface.metalness);
     vec3 fresnel = reflectance + (1.0 - reflectance) * pow(1.0 - facing, 4.0) * 0.55 * (1.0 - surface.roughness);
     vec3 reflection = studioLight(reflect(-view, normal), surface.roughness) * fresnel;
@@ -111,7 +112,8 @@ function createFragmentShader(surfaceName: SurfaceName): string {
       float transmission = exp(-3.2 * dot(focusOffset, focusOffset)) * smoothstep(0.05, 0.6, facing);
       Surface surface = describeSurface(localPosition + seed, localRay, facing, transmission);
       vec3 radiance = shadeSurface(surface, normal, view, facing);
-      gl_FragColor = vec4(1.0 - exp(-1.25 * radiance), 1.0);
+      // A film curve: highlights roll off, and the exponent deepens the shadows.
+      gl_FragColor = vec4(pow(1.0 - exp(-1.55 * max(radiance, 0.0)), vec3(1.18)), 1.0);
       #include <colorspace_fragment>
     }
   `;
@@ -124,20 +126,20 @@ export function createSurfaceMaterial(
   surfaceName: SurfaceName,
   { base, deep = base, detail = base }: SurfaceColors,
 ): ShaderMaterial {
-  return new ShaderMaterial({
+  return new THREE.ShaderMaterial({
     vertexShader: VERTEX_SHADER,
     fragmentShader: createFragmentShader(surfaceName),
     uniforms: {
-      baseColor: { value: new Color(base) },
-      deepColor: { value: new Color(deep) },
-      detailColor: { value: new Color(detail) },
+      baseColor: { value: new THREE.Color(base) },
+      deepColor: { value: new THREE.Color(deep) },
+      detailColor: { value: new THREE.Color(detail) },
     },
   });
 }
 
 /** A soft disc on a plane of two by two units. Black composites the same with or without premultiplied alpha. */
 export function createShadowMaterial(): ShaderMaterial {
-  return new ShaderMaterial({
+  return new THREE.ShaderMaterial({
     transparent: true,
     depthWrite: false,
     vertexShader: /* glsl */ `

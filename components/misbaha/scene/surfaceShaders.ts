@@ -21,27 +21,27 @@ export const SURFACE_SHADERS: Record<SurfaceName, string> = {
     surface.roughness = 0.04;`,
 
   oliveWood: /* glsl */ `
-    float ring = length(point.xz + point.y * vec2(0.5, 0.25)) * 3.0 + fractalNoise(point * vec3(1.3, 0.7, 1.3)) * 4.2;
+    float ring = length(point.xz + point.y * vec2(0.5, 0.25)) * 3.4 + fractalNoise(point * vec3(1.1, 0.5, 1.1)) * 3.2;
     float grain = smoothstep(0.3, 0.95, noise(vec3(ring * 2.6, seed.xy)));
     float fineGrain = noise(vec3(ring * 11.0, point.y * 2.0, seed.z));
     float pores = noise(point * vec3(42.0, 5.0, 42.0));
     vec3 sapwood = mix(baseColor, detailColor, noise(vec3(ring * 0.8, seed.yz)) * 0.8);
-    surface.albedo = mix(sapwood, deepColor, min(grain * 1.05 + fineGrain * 0.36, 1.0)) * (0.74 + 0.2 * pores);
-    surface.roughness = 0.5;`,
+    surface.albedo = mix(sapwood, deepColor, min(grain * 0.85 + fineGrain * 0.42, 1.0)) * (0.74 + 0.2 * pores);
+    surface.roughness = 0.4;`,
 
   onyx: /* glsl */ `
     float band = noise(vec3((point.y + point.x * 0.5 + noise(point * 1.2) * 0.5) * 6.0, seed.xy));
-    surface.albedo = mix(deepColor, baseColor, 0.55) + detailColor * smoothstep(0.72, 1.0, band) * 0.1;
-    surface.roughness = 0.42;
-    surface.reflectance = 0.09;`,
+    surface.albedo = mix(deepColor, baseColor, 0.4) + detailColor * smoothstep(0.72, 1.0, band) * 0.05;
+    surface.roughness = 0.34;
+    surface.reflectance = 0.05;`,
 
   pearl: /* glsl */ `
     float thickness = (1.0 - facing) * 1.5 + noise(point * 1.3) * 0.7;
     vec3 interference = 0.5 + 0.5 * cos(6.283 * (thickness + vec3(0.0, 0.33, 0.6)));
-    surface.albedo = mix(deepColor, baseColor, 0.55 + 0.45 * facing) * (0.87 + 0.13 * interference);
-    surface.glow = mix(baseColor, detailColor, 0.6) * (0.16 + 0.3 * transmission + 0.3 * pow(1.0 - facing, 2.0));
+    surface.albedo = mix(deepColor, baseColor, 0.15 + 0.85 * facing) * (0.82 + 0.18 * interference);
+    surface.glow = mix(baseColor, detailColor, 0.6) * (0.04 + 0.14 * facing + 0.6 * transmission);
     surface.roughness = 0.3;
-    surface.metalness = 0.42;`,
+    surface.metalness = 0.3;`,
 
   turquoise: /* glsl */ `
     float mottle = fractalNoise(point * 2.6);

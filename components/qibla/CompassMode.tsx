@@ -42,7 +42,6 @@ function Guidance({ tracker }: { tracker: QiblaTracker }): ReactNode {
 }
 
 function CompassDial({ tracker }: { tracker: QiblaTracker }): ReactNode {
-  const { t } = useLocale();
   const heading = useAnimatedHeading(tracker);
   const isAligned = useStore(tracker, (state) => state.isAligned);
   const isDimmed = useStore(tracker, (state) => state.isTilted || state.heading === null);
@@ -51,7 +50,7 @@ function CompassDial({ tracker }: { tracker: QiblaTracker }): ReactNode {
     <QiblaDial
       heading={heading}
       bearing={tracker.bearing}
-      accessibilityLabel={t('qibla.compassDial')}
+      mode="compass"
       isAligned={isAligned}
       isDimmed={isDimmed}
     />

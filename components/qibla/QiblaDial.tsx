@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
@@ -8,7 +8,7 @@ import { useLocale } from '@/providers/LanguageProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
 import { createTurnSectorPath, DIAL_EXTENT, getDialPoint } from './dialGeometry';
-import { DialFace, DialLayer, DialRose, QiblaNeedle } from './dialLayers';
+import { DialFace, DialLayer, DialRose, QiblaNeedle, SunAndShadow } from './dialLayers';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -40,24 +40,24 @@ function CardinalLabel({ index, dialSize, heading }: CardinalLabelProps): ReactN
 }
 
 interface QiblaDialProps {
+  mode: 'compass' | 'sun';
   /** The true bearing that is at the top of the dial. */
   heading: SharedValue<number>;
   bearing: number;
-  accessibilityLabel: string;
   isAligned?: boolean;
   /** Fades the dial while its heading cannot be trusted. */
   isDimmed?: boolean;
 }
 
-/** Turns on the UI thread and never mirrors. `children` are fixed layers under the needle. */
+/** Turns on the UI thread and never mirrors. */
 export function QiblaDial({
+  mode,
   heading,
   bearing,
-  accessibilityLabel,
   isAligned = false,
   isDimmed = false,
-  children,
-}: PropsWithChildren<QiblaDialProps>): ReactNode {
+}: QiblaDialProps): ReactNode {
+  const { t } = useLocale();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const size = Math.min(width - 32, height * 0.43, 440);
@@ -68,7 +68,7 @@ export function QiblaDial({
     <View
       accessible
       role="img"
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={t(`qibla.dial.${mode}`)}
       className="items-center justify-center self-center overflow-hidden"
       style={{ width: size, height: size, direction: 'ltr', opacity: isDimmed ? 0.35 : 1 }}
     >
@@ -77,12 +77,15 @@ export function QiblaDial({
         <AnimatedPath animatedProps={sectorProps} fill={colors.accent} fillOpacity={0.13} />
       </DialLayer>
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-        <DialRose />
+        <DialRose hasOrnament={mode === 'compass'} />
       </Animated.View>
-      {CARDINAL_POINTS.map((point, index) => (
-        <CardinalLabel key={point} index={index} dialSize={size} heading={heading} />
-      ))}
-      {children}
+      {mode === 'sun' ? (
+        <SunAndShadow />
+      ) : (
+        CARDINAL_POINTS.map((point, index) => (
+          <CardinalLabel key={point} index={index} dialSize={size} heading={heading} />
+        ))
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
         <QiblaNeedle bearing={bearing} />
       </Animated.View>

@@ -10,7 +10,6 @@ import { calculateQibla, type Coordinates } from '@/src/core/domain/qibla/calcul
 import { calculateSunGuide } from '@/src/core/domain/qibla/calculateSunGuide';
 import { MINUTE_MS } from '@/src/core/domain/time/civilDate';
 
-import { SunAndShadow } from './dialLayers';
 import { FactTiles, useQiblaFacts } from './FactTiles';
 import { Instruction } from './Instruction';
 import { QiblaDial } from './QiblaDial';
@@ -55,13 +54,7 @@ export function SunMode({ coordinates, onUseCompass }: SunModeProps): ReactNode 
   return (
     <>
       <View className="grow justify-evenly gap-2">
-        <QiblaDial
-          heading={heading}
-          bearing={calculateQibla(coordinates).bearing}
-          accessibilityLabel={t('qibla.sun.dial')}
-        >
-          <SunAndShadow />
-        </QiblaDial>
+        <QiblaDial heading={heading} bearing={calculateQibla(coordinates).bearing} mode="sun" />
         <Instruction
           title={t(`qibla.sun.fromShadow.${fromShadow.side}`, fromShadow)}
           hint={t(`qibla.sun.steps.${fromShadow.side}`, fromShadow)}

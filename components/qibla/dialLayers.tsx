@@ -33,13 +33,13 @@ export function DialFace({ isAligned }: { isAligned: boolean }): ReactNode {
   );
 }
 
-export function DialRose(): ReactNode {
+export function DialRose({ hasOrnament }: { hasOrnament: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
     <DialLayer>
       <Path d={MINOR_TICKS} stroke={colors.muted} strokeOpacity={0.45} />
       <Path d={MAJOR_TICKS} stroke={colors.muted} strokeWidth={2} />
-      <Path d={STARS} fill="none" stroke={colors.ornament} strokeOpacity={0.45} />
+      {hasOrnament && <Path d={STARS} fill="none" stroke={colors.ornament} strokeOpacity={0.45} />}
     </DialLayer>
   );
 }

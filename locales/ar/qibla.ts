@@ -9,7 +9,7 @@ export const qibla: ArabicTranslation<typeof english> = {
   modes: { label: 'طريقة تحديد القبلة', compass: 'البوصلة', sun: 'الشمس' },
   useSun: 'استعن بالشمس',
   useCompass: 'استخدم البوصلة',
-  compassDial: 'بوصلة يشير مؤشرها إلى الكعبة',
+  dial: { compass: 'بوصلة يشير مؤشرها إلى الكعبة', sun: 'الشمس خلفك وظلّك أمامك، والمؤشر يشير إلى الكعبة' },
   cardinal: { north: 'شمال', east: 'شرق', south: 'جنوب', west: 'غرب' },
   degrees: '{{degrees}}°',
   kilometres: '{{distance}} كم',
@@ -24,7 +24,7 @@ export const qibla: ArabicTranslation<typeof english> = {
     turning: 'أبقِ الهاتف أفقيًا وبعيدًا عن المعادن',
     aligned: 'أعلى الهاتف يشير إلى الكعبة',
     tilted: 'تعمل البوصلة والشاشة متّجهة إلى الأعلى',
-    waiting: 'حرّك الهاتف على شكل حلقتين ∞',
+    waiting: 'حرّك الهاتف راسمًا حلقتين في الهواء',
   },
   facts: {
     bearing: 'من الشمال الحقيقي',
@@ -38,7 +38,7 @@ export const qibla: ArabicTranslation<typeof english> = {
   banner: {
     low: {
       title: 'دقة البوصلة منخفضة',
-      message: 'ابتعد عن المعادن والمغناطيس، ثم حرّك الهاتف على شكل حلقتين ∞.',
+      message: 'ابتعد عن المعادن والمغناطيس، ثم حرّك الهاتف راسمًا حلقتين في الهواء.',
     },
     unknown: {
       title: 'دقة البوصلة غير معروفة',
@@ -55,7 +55,6 @@ export const qibla: ArabicTranslation<typeof english> = {
       'موقعك المحفوظ أقرب من أن يُحسب له اتجاه، فاستقبل عين الكعبة. وإن كنت في مكان آخر من مكة فحدّث موقعك عبر GPS.',
   },
   sun: {
-    dial: 'الشمس خلفك وظلّك أمامك، والمؤشر يشير إلى الكعبة',
     fromShadow: {
       right: '{{degrees}}° عن يمين ظلّك',
       left: '{{degrees}}° عن يسار ظلّك',

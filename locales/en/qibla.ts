@@ -6,7 +6,10 @@ export const qibla = {
   modes: { label: 'How to find the Qibla', compass: 'Compass', sun: 'Sun' },
   useSun: 'Use the sun instead',
   useCompass: 'Use the compass',
-  compassDial: 'Compass with a needle toward the Kaaba',
+  dial: {
+    compass: 'Compass with a needle toward the Kaaba',
+    sun: 'The sun behind you, your shadow ahead, and a needle toward the Kaaba',
+  },
   cardinal: { north: 'N', east: 'E', south: 'S', west: 'W' },
   degrees: '{{degrees}}°',
   kilometres: '{{distance}} km',
@@ -52,7 +55,6 @@ export const qibla = {
       'Your saved location is too close for a bearing, so face the Kaaba itself. Elsewhere in Makkah, update your location by GPS.',
   },
   sun: {
-    dial: 'The sun behind you, your shadow ahead, and a needle toward the Kaaba',
     fromShadow: {
       right: '{{degrees}}° right of your shadow',
       left: '{{degrees}}° left of your shadow',

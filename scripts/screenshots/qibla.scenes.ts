@@ -21,6 +21,7 @@ test('compass and sun', async ({ app }) => {
 
   await app.setControl('heading', '250');
   await app.setControl('compass', 'low');
+  await app.getText('Turn left 131°').waitFor();
   await captureScene(app, 'qibla-low-accuracy');
 
   await openSunMode(app, WINTER_NOON);

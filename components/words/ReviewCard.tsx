@@ -25,7 +25,7 @@ export function ReviewCard({ card, context, onAnswer }: ReviewCardProps): ReactN
   return (
     <>
       <View className="flex-1 overflow-hidden rounded-card border border-ink-placeholder bg-paper">
-        <View className="flex-row items-center gap-2 pe-3 ps-5 pt-2">
+        <View className="flex-row items-center gap-2 border-b border-ink-placeholder py-1 pe-3 ps-5">
           <Text size={14} weight="semibold" color="ornament" maxScale={1.4} className="flex-1">
             {formatter.formatAyah(card)}
           </Text>

@@ -55,7 +55,7 @@ export function WordInContext({
     <ScrollView
       ref={scrollView}
       onLayout={handleViewportLayout}
-      contentContainerClassName="grow justify-center px-4 pb-6"
+      contentContainerClassName="grow justify-center px-4 py-2"
     >
       <View
         accessible

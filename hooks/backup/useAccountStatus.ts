@@ -4,7 +4,7 @@ import { useServices } from '@/providers/ServicesProvider';
 
 export const ACCOUNT_QUERY_KEY = ['backupAccount'];
 
-export type AccountStatus = 'unconfigured' | 'signedOut' | 'signedIn';
+type AccountStatus = 'unconfigured' | 'signedOut' | 'signedIn';
 
 export function useAccountStatus(): UseQueryResult<AccountStatus> {
   const { backupAccount } = useServices();

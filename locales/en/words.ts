@@ -20,7 +20,7 @@ export const words = {
   nextReview: 'You are up to date. Your next review is on {{date}}.',
   nextReviewTomorrow: 'You are up to date. Your next review is tomorrow.',
   noCards: 'No words yet',
-  noCardsHint: 'Recite from memory, then add the words you stumble on. They come back here until they stay.',
+  noCardsHint: 'Recite from memory, then add the words you stumble on to review them here.',
   startReciting: 'Start reciting',
   cardCount_one: '{{count}} word',
   cardCount_other: '{{count}} words',

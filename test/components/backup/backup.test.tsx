@@ -58,6 +58,14 @@ it('schedules the adhan for the restored location', async () => {
   expect(device.scheduler.listAlarms().some((alarm) => alarm.id.includes('fajr'))).toBe(true);
 });
 
+it('publishes the restored page to the reading widget', async () => {
+  const { device } = await launchApp('/backup', { device: createSignedInDevice(ENGLISH_CONTENT) });
+  await pressControl('Restore');
+  await pressControl('Replace my library');
+  await advanceTime(5000);
+  expect(JSON.stringify(device.homeScreenWidgets.snapshots.reading.at(-1))).toMatch(/page 300/i);
+});
+
 it('confirms a restore in the restored language', async () => {
   await launchApp('/backup', { device: createSignedInDevice(encodeBackup(FULL_BACKUP)) });
   await pressControl('Restore');
@@ -114,6 +122,14 @@ it('explains being offline, and succeeds on a retry', async () => {
   device.network.setConnectionType('wifi');
   await pressControl('Try again');
   expect(screen.getByText('Your library is backed up')).toBeOnTheScreen();
+});
+
+it('signs out after a confirmation and keeps the backup', async () => {
+  const { device } = await launchApp('/backup', { device: createSignedInDevice(ENGLISH_CONTENT) });
+  await pressControl('Sign out');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out', disabled: false }));
+  expect(await screen.findByLabelText('Sign in with Google')).toBeOnTheScreen();
+  expect(device.backupStore.stored).not.toBeNull();
 });
 
 it('offers sign-in again once it has expired', async () => {

@@ -19,7 +19,7 @@ export const backupPreferencesSchema = preferencesSchema.omit({
 });
 
 const backupSchema = z.object({
-  createdAt: instantSchema.max(Date.UTC(9999, 0)),
+  createdAt: instantSchema,
   /** A preference that is newer than the backup keeps its current value. */
   preferences: backupPreferencesSchema.partial(),
   library: librarySchema,

@@ -4,8 +4,8 @@ import { isValidAyah, surahSchema } from '../quran/references';
 import type { AyahReference } from '../quran/types';
 import { addDays, civilDateSchema, type CivilDate } from '../time/civilDate';
 
-export const INITIAL_EASE = 2.5;
-export const MIN_EASE = 1.3;
+const INITIAL_EASE = 2.5;
+const MIN_EASE = 1.3;
 /** A hundred years. The limit keeps every due date inside the four-digit years of `CivilDate`. */
 export const MAX_INTERVAL_DAYS = 36_500;
 const EASE_PENALTY = 0.2;

@@ -20,7 +20,7 @@ export interface DriveClientOptions {
   retryDelaysMs?: readonly number[];
 }
 
-export interface DriveRequest {
+interface DriveRequest {
   method?: 'GET' | 'POST' | 'PATCH' | 'PUT';
   headers?: Record<string, string>;
   body?: string | Uint8Array<ArrayBuffer>;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface GraphicsStatistics {
+interface GraphicsStatistics {
   frameCount: number;
   maxDrawCallCount: number;
   maxTriangleCount: number;

@@ -26,7 +26,7 @@ const CORD_SAMPLES = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75, 1];
 const TASSEL_LEAN = 0.45;
 const TASSEL_SWAY_PER_BEAD = 0.16;
 
-export interface StrandModel {
+interface StrandModel {
   meshes: Instances[];
   applyPose(pose: StrandPose): void;
 }

@@ -20,7 +20,7 @@ export interface Stage {
   arcRadius: number;
 }
 
-export interface CordPoint {
+interface CordPoint {
   x: number;
   y: number;
   /** The slope of the cord, in radians. */
@@ -34,14 +34,14 @@ export interface StrandPose {
   scroll: number;
 }
 
-export interface PlacedBead extends CordPoint {
+interface PlacedBead extends CordPoint {
   /** From 0 to 32. It gives each bead its own markings. */
   loopIndex: number;
   /** The rotation around the cord, in radians. */
   roll: number;
 }
 
-export interface StrandLayout {
+interface StrandLayout {
   beads: PlacedBead[];
   separators: CordPoint[];
   /** The separator from which the tassel hangs, while it is on the stage. */

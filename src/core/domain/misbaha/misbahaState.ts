@@ -18,7 +18,7 @@ export type MisbahaState = z.infer<typeof misbahaStateSchema>;
 
 export const DEFAULT_MISBAHA_STATE: MisbahaState = { styleId: 1, count: 0, target: 33 };
 
-export interface RoundProgress {
+interface RoundProgress {
   /** From 1 to the target. It is 0 only before the first bead. */
   countInRound: number;
   completedRoundCount: number;

@@ -13,7 +13,7 @@ const EARTH_RADIUS_KM = 6371.0088;
  */
 const KAABA_VICINITY_KM = 1;
 
-export interface Qibla {
+interface Qibla {
   /** The initial great-circle bearing, in degrees clockwise from true north. */
   bearing: number;
   distanceKm: number;

@@ -8,7 +8,7 @@ import type { Instant } from '../time/civilDate';
 const MAX_USABLE_ALTITUDE = 80;
 
 /** Bearings are in degrees clockwise from true north, and turns are positive to the right. */
-export interface SunGuide {
+interface SunGuide {
   status: 'usable' | 'belowHorizon' | 'nearZenith';
   sunAzimuth: number;
   shadowBearing: number;

@@ -43,12 +43,12 @@ function ModelProgress({ download, onResume }: { download: Download; onResume():
         {formatter.joinDetails(statusText, progressText)}
       </Text>
       <View className="flex-row flex-wrap gap-2 pt-1">
-        <Button {...mainAction} variant="tinted" isCompact className="grow" />
+        <Button {...mainAction} variant="tinted" isCompact className="max-w-full grow" />
         <Button
           label={t('common.cancel')}
           variant="neutral"
           isCompact
-          className="grow"
+          className="max-w-full grow"
           onPress={() => deleteDownloads([download.id])}
         />
       </View>

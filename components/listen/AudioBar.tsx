@@ -37,16 +37,16 @@ export function AudioBar({ hasBottomInset = false }: { hasBottomInset?: boolean 
       style={{ paddingBottom: Math.max(hasBottomInset ? insets.bottom : 0, 8) }}
     >
       <View
-        className="w-full max-w-[600px] flex-row items-center rounded-card bg-surface pe-2"
+        className="w-full max-w-[600px] flex-row items-center gap-1 rounded-card bg-surface pe-2"
         style={{ boxShadow: SHADOWS.floating }}
       >
         <Touchable
           accessibilityLabel={[t('listen.player.open'), title, subtitle].join(', ')}
           onPress={() => router.navigate('/player')}
-          className="flex-1 justify-center py-2 pe-1 ps-4"
+          className="flex-1 justify-center py-2 ps-4"
           style={{ minHeight: 62 }}
         >
-          <Text size={14} weight="semibold" maxScale={MAX_TEXT_SCALE} numberOfLines={1} isTabular>
+          <Text size={14} weight="semibold" maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
             {title}
           </Text>
           <Text

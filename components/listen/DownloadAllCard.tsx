@@ -45,7 +45,7 @@ export function DownloadAllCard({
   const doneCount = requests.length - remaining.length;
   const countText = t('listen.downloadedCount', { doneCount, totalCount: requests.length });
   const deletionName = t('downloads.storage.reciterAudio', { name: reciter.name[language] });
-  const buttonProps = { isCompact: true, className: 'grow' };
+  const buttonProps = { isCompact: true, className: 'max-w-full grow' };
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">

@@ -1,8 +1,7 @@
-import Constants from 'expo-constants';
-
 import type { MediaPorts } from '@/src/core/application/ports/media';
 import { createMediaHost } from '@/src/core/infrastructure/media/createMediaHost';
 import { createMediaPorts } from '@/src/core/infrastructure/media/createMediaPorts';
+import Constants from 'expo-constants';
 
 import { createDevControl } from '../controls/registry';
 import { IS_BROWSER } from '../isBrowser';

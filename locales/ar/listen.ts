@@ -88,6 +88,7 @@ export const listen: ArabicTranslation<typeof english> = {
     times_many: '{{count}} مرة',
     times_other: '{{count}} مرة',
     endless: 'حتى أوقفه',
+    endlessRange: 'الآيات {{range}}',
     pass: '{{pass}} من {{playCount}}',
     start: 'تشغيل المقطع',
     stop: 'إيقاف التكرار',

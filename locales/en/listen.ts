@@ -85,6 +85,7 @@ export const listen = {
     times_one: 'Once',
     times_other: '{{count}} times',
     endless: 'Until I stop',
+    endlessRange: 'Ayahs {{range}}',
     pass: '{{pass}} of {{playCount}}',
     start: 'Play range',
     stop: 'Stop repeating',

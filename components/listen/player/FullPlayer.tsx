@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,14 +12,15 @@ import { useAyah } from '@/hooks/mushaf/useAyah';
 import { useLocale } from '@/providers/LanguageProvider';
 import { usePlayer } from '@/providers/PlayerProvider';
 import type { Track } from '@/src/core/domain/playback/playerState';
+import type { AyahReference } from '@/src/core/domain/quran/types';
 
 import { RepeatAyahButton, TransportButtons } from '../transportButtons';
 import { PlayerOptions } from './PlayerOptions';
 import { SeekBar } from './SeekBar';
 import { TrackCard } from './TrackCard';
 
-function AyahText({ surah }: { surah: number }): ReactNode {
-  const { data: ayah } = useAyah({ surah, ayah: usePlayerState('ayah') });
+function AyahText(reference: AyahReference): ReactNode {
+  const { data: ayah } = useAyah(reference);
   return (
     <View className="grow justify-center rounded-card bg-paper p-5">
       <Text typeface="quran" size={28} color="ink" align="center" maxScale={1.4}>
@@ -59,16 +60,24 @@ export function FullPlayer({ track }: { track: Track }): ReactNode {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const issue = usePlayerState('issue');
+  const ayah = usePlayerState('ayah');
+  const scrollView = useRef<ScrollView>(null);
   const isLandscape = width > height;
+
+  // After a long ayah, the next one must not open scrolled to its end.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [ayah]);
+
   return (
     <View
       className={`flex-1 gap-3 px-4 pt-1 ${isLandscape ? 'flex-row' : ''}`}
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
-      <ScrollView className="flex-1 rounded-card" contentContainerClassName="grow gap-3">
+      <ScrollView ref={scrollView} className="flex-1 rounded-card" contentContainerClassName="grow gap-3">
         {issue && <Banner tone="warning" message={t(`listen.issue.${issue}`)} />}
         <TrackCard track={track} />
-        <AyahText surah={track.surah} />
+        <AyahText surah={track.surah} ayah={ayah} />
       </ScrollView>
       <View className={isLandscape ? 'flex-1 justify-center' : ''}>
         <PlayerControls surah={track.surah} />

@@ -10,7 +10,7 @@ import { usePlayerState } from '@/hooks/listen/usePlayerState';
 import { useLocale } from '@/providers/LanguageProvider';
 import { usePlayer } from '@/providers/PlayerProvider';
 import { useClockValue } from '@/providers/useClock';
-import { PLAYBACK_RATES } from '@/src/core/domain/playback/playerState';
+import { isAyahLoop, PLAYBACK_RATES } from '@/src/core/domain/playback/playerState';
 import { MINUTE_MS } from '@/src/core/domain/time/civilDate';
 
 import { RepeatRangeForm } from './RepeatRangeForm';
@@ -35,7 +35,7 @@ function OptionTile({ icon, label, value, onPress }: OptionTileProps): ReactNode
       className={`flex-1 items-center justify-center gap-1 rounded-control px-1 py-2 ${value === null ? 'bg-control' : 'bg-accent-tint'}`}
     >
       <Icon name={icon} size={18} color={color} />
-      <Text size={13} weight="medium" color={color} align="center" maxScale={1.3} isTabular>
+      <Text size={13} weight="medium" color={color} align="center" maxScale={1.3}>
         {value ?? label}
       </Text>
     </Touchable>
@@ -48,11 +48,12 @@ function RepeatOption({ surah }: { surah: number }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function describeRepeat(): string | null {
-    if (!repeat) return null;
+    // The repeat button already shows an ayah loop.
+    if (!repeat || isAyahLoop(repeat)) return null;
     const { fromAyah, toAyah, playCount, completedCount } = repeat;
     const range = formatter.formatDigits(fromAyah === toAyah ? fromAyah : `${fromAyah}–${toAyah}`);
-    const pass = playCount === null ? '∞' : t('listen.repeat.pass', { pass: completedCount + 1, playCount });
-    return formatter.joinDetails(range, pass);
+    if (playCount === null) return t('listen.repeat.endlessRange', { range });
+    return formatter.joinDetails(range, t('listen.repeat.pass', { pass: completedCount + 1, playCount }));
   }
 
   const title = t('listen.repeat.title');

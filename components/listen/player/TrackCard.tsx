@@ -48,7 +48,7 @@ export function TrackCard({ track: { reciter, surah } }: { track: Track }): Reac
   return (
     <HeroCard className="items-center px-4 pb-3 pt-3">
       <SurahName surah={surah} size={52} color="heroGold" hasSurahWord />
-      <Text role="heading" weight="semibold" color="onHero" align="center" maxScale={1.5} isTabular>
+      <Text role="heading" weight="semibold" color="onHero" align="center" maxScale={1.5}>
         {formatter.joinDetails(formatter.formatSurahName(surah), position)}
       </Text>
       <Touchable

@@ -1,13 +1,12 @@
-import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
-import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import {
   calculateMd5,
   CATALOGUE_NAME,
   createMediaSite,
   type MediaSite,
 } from '@/scripts/media/createMediaSite';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MEDIA_FAULTS, type MediaFault } from '../serverAddress';
 

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-
 import { createMediaSite } from '@/scripts/media/createMediaSite';
 import { openModelFile, readMediaSource } from '@/scripts/media/readMediaSource';
+import { once } from 'node:events';
 
 import { MEDIA_SERVER_PORT } from '../serverAddress';
 import { createMediaServer } from './createMediaServer';
@@ -12,10 +11,11 @@ import { createTestSource, readTestModel } from './createTestSource';
  * listens on every interface, as Metro does, so that a phone can reach it.
  */
 export async function startMediaServer(host?: string): Promise<void> {
-  const { MEDIA_DIR, MODEL_FILE } = process.env;
-  const source = MEDIA_DIR ? readMediaSource(MEDIA_DIR) : createTestSource();
-  const readModel = MODEL_FILE ? openModelFile(MODEL_FILE) : (source.readModel ?? readTestModel);
+  const mediaDirectory = process.env.MEDIA_DIR;
+  const modelPath = process.env.MODEL_FILE;
+  const source = mediaDirectory ? readMediaSource(mediaDirectory) : createTestSource();
+  const readModel = modelPath ? openModelFile(modelPath) : (source.readModel ?? readTestModel);
   const server = createMediaServer(createMediaSite({ ...source, readModel }));
   await once(server.listen(MEDIA_SERVER_PORT, host), 'listening');
-  console.log(`Media server on port ${MEDIA_SERVER_PORT}, serving ${MEDIA_DIR ?? 'test tones'}`);
+  console.log(`Media server on port ${MEDIA_SERVER_PORT}, serving ${mediaDirectory || 'test tones'}`);
 }

@@ -32,6 +32,7 @@ export class PlaybackSession {
 
   private requestId = 0;
   private pendingSeekCount = 0;
+  private hasEndedDuringSeek = false;
   private errorPositionMs = -Infinity;
   private lastSoundTime = 0;
   private connectionType: ConnectionType | undefined;
@@ -49,6 +50,8 @@ export class PlaybackSession {
           void this.recoverFromError();
         } else if (this.pendingSeekCount === 0) {
           onProgress(progress, this.source);
+        } else if (progress.phase === 'ended') {
+          this.hasEndedDuringSeek = true;
         }
       }),
       network.subscribe((connectionType) => this.handleConnectionType(connectionType)),
@@ -96,7 +99,12 @@ export class PlaybackSession {
     this.pendingSeekCount += 1;
     // A failed seek leaves the position as it was, and the next progress report says so.
     await this.options.audio.seekTo(positionMs).catch(() => undefined);
-    if (source === this.source) this.pendingSeekCount -= 1;
+    if (source !== this.source) return;
+    this.pendingSeekCount -= 1;
+    if (!this.hasEndedDuringSeek) return;
+    // iOS pauses at the end of the file, which a loop of the last ayah can reach before its seek lands.
+    this.hasEndedDuringSeek = false;
+    if (this.store.getState().status !== 'paused') await this.play();
   }
 
   /** Drops the source but keeps the output, whose Android service cannot restart in the background. */
@@ -104,6 +112,7 @@ export class PlaybackSession {
     this.requestId += 1;
     this.source = null;
     this.pendingSeekCount = 0;
+    this.hasEndedDuringSeek = false;
     this.options.audio.pause();
   }
 

@@ -17,10 +17,13 @@ import {
 import { findAyahAt, getAyahStart, getEntryPosition, isAyahEnding } from '../../domain/playback/timeline';
 import { getSurah } from '../../domain/quran/quranIndex';
 import type { AyahReference } from '../../domain/quran/types';
-import { MINUTE_MS } from '../../domain/time/civilDate';
+import { MINUTE_MS, type Instant } from '../../domain/time/civilDate';
 import type { KeyValueStore } from '../ports/core';
 import type { AudioProgress } from '../ports/playback';
 import type { ReadonlyStore } from '../Store';
+
+/** A seek stays this far from the end of the file, so that playback reaches the end and reports it. */
+const END_MARGIN_MS = 500;
 
 /**
  * The listener's commands. Repeat, the sleep timer and the next surah run on progress events and never on
@@ -30,6 +33,8 @@ export class RecitationPlayer {
   readonly store: ReadonlyStore<PlayerState>;
   readonly positionMs: ReadonlyStore<number>;
   private readonly session: PlaybackSession;
+  private adhanTimes: readonly Instant[] = [];
+  private lastProgressTime = 0;
 
   constructor(private readonly options: PlaybackSessionOptions & { keyValueStore: KeyValueStore }) {
     this.session = new PlaybackSession(options);
@@ -106,7 +111,7 @@ export class RecitationPlayer {
     if (!source) return;
     const ayah = findAyahAt(source.recording.ayahRangesMs, positionMs);
     this.session.updateState({ repeat: moveRepeat(this.store.getState().repeat, ayah) });
-    await this.session.seekTo(positionMs);
+    await this.session.seekTo(Math.min(positionMs, source.recording.durationMs - END_MARGIN_MS));
   }
 
   async skipAyah(offset: 1 | -1): Promise<void> {
@@ -148,7 +153,20 @@ export class RecitationPlayer {
     }
   }
 
+  /** Playback pauses at each of `times`, because no event tells a background app that an alarm is sounding. */
+  setAdhanTimes(times: readonly Instant[]): void {
+    this.adhanTimes = times;
+  }
+
+  /** Returns true when an adhan has begun since the previous call or the last request to play. */
+  private checkAdhanStart(): boolean {
+    const [previousTime, now] = [this.lastProgressTime, this.options.clock.getTime()];
+    this.lastProgressTime = now;
+    return this.adhanTimes.some((time) => time > previousTime && time <= now);
+  }
+
   private startPlayback(): Promise<void> {
+    this.lastProgressTime = this.options.clock.getTime();
     this.clearExpiredSleepTimer();
     return this.session.play();
   }
@@ -174,8 +192,10 @@ export class RecitationPlayer {
     if (phase === 'buffering' && status === 'playing') this.session.updateState({ status: 'buffering' });
     if (phase !== 'playing') return;
 
-    // A timer that ran out during a pause must not stop a resume from the lock screen.
-    if (this.clearExpiredSleepTimer() && status !== 'paused') return this.session.pause();
+    const hasAdhanStarted = this.checkAdhanStart();
+    const hasTimerExpired = this.clearExpiredSleepTimer();
+    // What fell due during a pause must not stop a resume from the lock screen.
+    if ((hasAdhanStarted || hasTimerExpired) && status !== 'paused') return this.session.pause();
     const timings = source.recording.ayahRangesMs;
     if (repeat && isAyahEnding(timings, repeat.toAyah, positionMs, rate)) {
       return void this.finishPass(repeat, source);

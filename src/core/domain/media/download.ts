@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { surahSchema } from '../quran/references';
 import { mediaFileSchema, reciterIdentitySchema, type Recording, type ReciterIdentity } from './catalogue';
+import { surahSchema } from '../quran/references';
 
 export const downloadTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('model'), file: mediaFileSchema }),

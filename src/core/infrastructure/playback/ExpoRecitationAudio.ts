@@ -1,4 +1,5 @@
 import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { subscribeToBecomingNoisy } from '@/modules/becoming-noisy';
 
@@ -21,7 +22,8 @@ export class ExpoRecitationAudio implements RecitationAudio {
   private player: AudioPlayer | null = null;
   private subscriptions: (() => void)[] = [];
   private pendingLoad: { resolve(): void; reject(error: Error): void } | null = null;
-  private text: LockScreenText | undefined;
+  private text: LockScreenText = { title: '', artist: '' };
+  private hasLockScreen = false;
   private phase: AudioProgress['phase'] = 'paused';
   private isPlayRequested = false;
 
@@ -38,10 +40,15 @@ export class ExpoRecitationAudio implements RecitationAudio {
   async play(): Promise<void> {
     this.isPlayRequested = true;
     await acquireAudioSession('recitation');
-    if (!this.isPlayRequested) return;
-    // The adhan may have taken the lock screen, and without it Android stops background playback.
-    this.player?.setActiveForLockScreen(true, this.text, LOCK_SCREEN_OPTIONS);
-    this.player?.play();
+    if (!this.isPlayRequested || !this.player) return;
+    if (this.hasLockScreen) {
+      this.player.updateLockScreenMetadata(this.text);
+    } else {
+      // Without the lock screen, Android stops background playback after a few minutes.
+      this.player.setActiveForLockScreen(true, this.text, LOCK_SCREEN_OPTIONS);
+      this.hasLockScreen = true;
+    }
+    this.player.play();
   }
 
   pause(): void {
@@ -63,12 +70,14 @@ export class ExpoRecitationAudio implements RecitationAudio {
     const { player } = this;
     if (!player) return;
     this.pause();
-    this.player = null;
     this.pendingLoad = null;
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    player.clearLockScreenControls();
-    player.remove();
-    player.release();
+    if (Platform.OS === 'ios') {
+      // Each `setActiveForLockScreen` adds remote command handlers that expo-audio never removes, so after a
+      // second call one press of a headset button would toggle twice. The player is therefore only emptied.
+      player.replace({});
+    } else {
+      this.releasePlayer(player);
+    }
     // The next user of the session sets the mode again.
     releaseAudioSession('recitation').catch(() => undefined);
   }
@@ -89,6 +98,15 @@ export class ExpoRecitationAudio implements RecitationAudio {
     );
     this.subscriptions = [() => subscription.remove(), subscribeToBecomingNoisy(() => this.pause())];
     return player;
+  }
+
+  private releasePlayer(player: AudioPlayer): void {
+    this.player = null;
+    this.hasLockScreen = false;
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    player.clearLockScreenControls();
+    player.remove();
+    player.release();
   }
 
   /** Events arrive through a queue, so the player's own properties decide whether one is out of date. */

@@ -105,6 +105,15 @@ describe('repeat', () => {
     expect(app.audio).toMatchObject({ isPlaying: true, positionMs: 6 * AYAH_MS });
   });
 
+  it('keeps looping the last ayah when the file ends during the seek', async () => {
+    await app.playSurah(1, 7);
+    app.player.toggleAyahLoop();
+    app.audio.positionMs = 7 * AYAH_MS - 10;
+    app.audio.emitProgress('playing');
+    await app.emitPhase('ended');
+    expect(app.audio).toMatchObject({ isPlaying: true, positionMs: 6 * AYAH_MS });
+  });
+
   it('moves an ayah loop to the next ayah on a skip', async () => {
     await app.playSurah(1, 2);
     app.player.toggleAyahLoop();
@@ -177,6 +186,17 @@ describe('the sleep timer', () => {
 });
 
 describe('interruptions', () => {
+  it('pauses at the time of an adhan, and stays playing once resumed', async () => {
+    app.player.setAdhanTimes([app.clock.time + MINUTE_MS]);
+    await app.playSurah(2);
+    app.clock.time += MINUTE_MS;
+    await app.audio.advance(AYAH_MS);
+    expect(app.getState().status).toBe('paused');
+    await app.player.play();
+    await app.audio.advance(AYAH_MS);
+    expect(app.getState().status).toBe('playing');
+  });
+
   it('follows the OS as it pauses for a call and resumes after it', async () => {
     await app.playSurah(1);
     await app.emitPhase('paused');

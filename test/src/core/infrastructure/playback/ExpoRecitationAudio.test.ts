@@ -1,4 +1,5 @@
 import { setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { subscribeToBecomingNoisy } from '@/modules/becoming-noisy';
 import { acquireAudioSession, releaseAudioSession } from '@/src/core/infrastructure/playback/audioSession';
@@ -20,6 +21,7 @@ const mockPlayer = {
   pause: jest.fn(),
   seekTo: jest.fn(),
   setActiveForLockScreen: jest.fn(),
+  updateLockScreenMetadata: jest.fn(),
   clearLockScreenControls: jest.fn(),
   remove: jest.fn(),
   release: jest.fn(),
@@ -29,6 +31,7 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: jest.fn(async () => undefined),
 }));
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('@/modules/becoming-noisy', () => ({ subscribeToBecomingNoisy: jest.fn(() => jest.fn()) }));
 
 let audio: ExpoRecitationAudio;
@@ -40,6 +43,7 @@ function getAudioMode() {
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  Platform.OS = 'android';
   audio = new ExpoRecitationAudio();
   audio.subscribe(listener);
   const loading = audio.load('file:///1.mp3', TEXT);
@@ -54,6 +58,23 @@ it('takes the lock screen and an exclusive background mode to play', async () =>
   await audio.play();
   expect(getAudioMode()).toMatchObject({ interruptionMode: 'doNotMix', shouldPlayInBackground: true });
   expect(mockPlayer.setActiveForLockScreen).toHaveBeenCalledWith(true, TEXT, expect.anything());
+});
+
+it('registers for the iOS lock screen once, also after an unload', async () => {
+  Platform.OS = 'ios';
+  await audio.play();
+  audio.unload();
+  const loading = audio.load('file:///2.mp3', TEXT);
+  emitStatus({ isLoaded: true });
+  await loading;
+  await audio.play();
+  expect(mockPlayer.setActiveForLockScreen).toHaveBeenCalledTimes(1);
+});
+
+it('removes the Android notification on an unload', async () => {
+  await audio.play();
+  audio.unload();
+  expect(mockPlayer.clearLockScreenControls).toHaveBeenCalledTimes(1);
 });
 
 it('seeks in seconds with no tolerance', async () => {

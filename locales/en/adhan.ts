@@ -35,17 +35,16 @@ export const adhan = {
     ios: 'iPhone limits a notification’s sound to 30 seconds. The next few prayers play the whole adhan as a series of notifications, and later ones play its opening. Opening the app stops the series and prepares the next ones. Alerts are time-sensitive, but the mute switch silences them.',
   },
   silentMode: {
-    fajrPlays: 'Fajr sounds even when your phone is silent. You can change this in prayer settings.',
+    fajrPlays: 'Fajr sounds even when your phone is silent, unless you change that.',
     fajrMuted: 'Fajr will not sound while your phone is silent.',
     ios: 'The mute switch silences the adhan, so keep the ringer on for Fajr.',
   },
   permission: {
     offTitle: 'Notifications are off',
-    offMessage: 'The adhan and reminders arrive as notifications. Your phone will ask you to allow them.',
+    offMessage: 'Allow them to get the adhan and reminders.',
     enable: 'Turn on notifications',
     blockedTitle: 'Notifications are blocked',
-    blockedMessage:
-      'The adhan and reminders cannot sound until you allow notifications in your phone’s settings.',
+    blockedMessage: 'The adhan and reminders cannot sound until you allow them in settings.',
     failedTitle: 'Alerts could not be updated',
     failedMessage: 'Some alerts may be missing or out of date.',
   },

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 
-import { listSoundFileNames, readAdhanManifest } from '../assets/adhan/readAdhanManifest';
 import { NativeProject } from './NativeProject';
+import { listSoundFileNames, readAdhanManifest } from '../assets/adhan/readAdhanManifest';
 
 const IOS_SOUND_LIMIT_MS = 30_000;
 

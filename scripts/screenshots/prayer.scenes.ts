@@ -30,6 +30,7 @@ test('prayer notices', async ({ app }) => {
   await app.setControl('clock', '2027-01-10T20:00:00Z');
   await app.runAction('Set location to London');
   await app.setControl('timeZone', 'Asia/Riyadh');
+  await app.getControl('Next day').click();
   await captureScene(app, 'prayer-night-travelled');
 });
 

@@ -15,8 +15,10 @@ interface CityListProps {
 export function CityList({ title, cities, onChoose }: CityListProps): ReactNode {
   const { t, language, formatter } = useLocale();
 
-  /** Namesakes within one country also show their coordinates. */
-  function describeCity({ id, location, countryName }: City): string {
+  /** Namesakes within one country are told apart by their state, or else by their coordinates. */
+  function describeCity({ id, location, countryName, stateCode }: City): string {
+    if (stateCode) return formatter.joinDetails(countryName[language], stateCode);
+
     const hasNamesake = cities.some(
       (other) =>
         other.id !== id &&

@@ -24,6 +24,8 @@ export interface SourceCity {
   /** Untagged spellings in any language, fit for search but not for display. */
   aliases: string[];
   countryCode: string;
+  /** Only for the United States, whose GeoNames region codes are the familiar postal ones. */
+  stateCode: string | null;
   lat: number;
   lon: number;
   timezone: string;
@@ -51,6 +53,7 @@ function parseCity(columns: string[]): SourceCity {
     names: [name, sourceName, asciiName, ...(nameArabic ? [nameArabic] : [])],
     aliases: aliases.split(',').filter((alias) => isSearchableAlias(alias, population)),
     countryCode,
+    stateCode: countryCode === 'US' ? columns[10] : null,
     lat: Number(lat),
     lon: Number(lon),
     timezone,

@@ -42,6 +42,7 @@ export function writeCityTables(database: Database): void {
       name TEXT NOT NULL,
       name_arabic TEXT,
       country_code TEXT NOT NULL REFERENCES country,
+      state_code TEXT,
       lat REAL NOT NULL,
       lon REAL NOT NULL,
       timezone TEXT NOT NULL
@@ -55,11 +56,20 @@ export function writeCityTables(database: Database): void {
   `);
   writeCountries(database);
 
-  const insertCity = database.prepare('INSERT INTO city VALUES (?, ?, ?, ?, ?, ?, ?)');
+  const insertCity = database.prepare('INSERT INTO city VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
   const insertKey = database.prepare('INSERT INTO city_key VALUES (?, ?, ?)');
   readCities().forEach((city, index) => {
     const id = index + 1;
-    insertCity.run([id, city.name, city.nameArabic, city.countryCode, city.lat, city.lon, city.timezone]);
+    insertCity.run([
+      id,
+      city.name,
+      city.nameArabic,
+      city.countryCode,
+      city.stateCode,
+      city.lat,
+      city.lon,
+      city.timezone,
+    ]);
     createKeys(city).forEach((isAlias, key) => insertKey.run([key, id, Number(isAlias)]));
   });
   insertCity.finalize();

@@ -1,5 +1,5 @@
-import type { Language } from '../preferences/preferences';
 import type { Prayer, PrayerSettings } from '../prayer/prayerSettings';
+import type { Language } from '../preferences/preferences';
 
 export interface SoundFile {
   fileName: string;

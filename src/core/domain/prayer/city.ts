@@ -9,6 +9,8 @@ export interface City {
   id: number;
   location: PrayerLocation;
   countryName: Record<Language, string>;
+  /** Set for cities of the United States. */
+  stateCode: string | null;
 }
 
 /** Returns the form in which names and queries are compared. Spacing varies, as in أبو ظبي and أبوظبي. */

@@ -9,10 +9,12 @@ const KEY_UPPER_BOUND = '\uFFFD';
 
 const SELECT_CITIES = `
   SELECT city.id, lat, lon, city.name AS cityLabel, city.name_arabic AS cityLabelArabic,
-    country_code AS countryCode, timezone, country.name AS countryEnglish, country.name_arabic AS countryArabic
+    country_code AS countryCode, state_code AS stateCode, timezone,
+    country.name AS countryEnglish, country.name_arabic AS countryArabic
   FROM city JOIN country ON country.code = city.country_code`;
 
-type CityRow = PrayerLocation & { id: number; countryEnglish: string; countryArabic: string };
+type CityRow = PrayerLocation &
+  Pick<City, 'id' | 'stateCode'> & { countryEnglish: string; countryArabic: string };
 
 /** Reads the bundled cities, whose ids ascend as their population descends. */
 export class CityRepository {
@@ -50,9 +52,10 @@ export class CityRepository {
 
   private async selectCities(clauses: string, parameters: SqlValue[]): Promise<City[]> {
     const rows = await this.database.getAll<CityRow>(`${SELECT_CITIES} ${clauses}`, parameters);
-    return rows.map(({ id, countryEnglish, countryArabic, ...location }) => ({
+    return rows.map(({ id, stateCode, countryEnglish, countryArabic, ...location }) => ({
       id,
       location,
+      stateCode,
       countryName: { en: countryEnglish, ar: countryArabic },
     }));
   }

@@ -48,6 +48,10 @@ describe('CityRepository', () => {
     });
   });
 
+  it('gives the state of a city in the United States', async () => {
+    expect((await cities.searchCities('Dearborn'))[0].stateCode).toBe('MI');
+  });
+
   it('finds the nearest city across the date line', async () => {
     expect((await cities.getNearestCity(-16.5, -179.9)).location.cityLabel).toBe('Labasa');
   });

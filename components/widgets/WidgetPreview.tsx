@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,9 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { COLOR_TOKENS } from '@/src/core/application/widget/createAppearance';
+import { getDeepLinkPath } from '@/src/core/application/widget/widgetContext';
 import {
   describeContent,
   type WidgetContent,
@@ -43,30 +46,35 @@ export function WidgetPreview({ kind, content }: { kind: WidgetKind; content: Wi
   const tokens = COLOR_TOKENS[kind];
   const Frame = kind === 'prayer' ? HeroCard : Card;
   return (
-    <Frame accessible accessibilityLabel={describeContent(content)} className="min-h-[148px] gap-1.5 p-3.5">
-      <View className="flex-row items-center gap-1.5">
-        <Icon name={ICONS[kind]} size={14} color={tokens.accent} />
-        <Text size={13} weight="medium" color={tokens.muted} className="flex-1" {...FIXED_LINE}>
-          {title}
-        </Text>
-      </View>
-      <View className="grow justify-center">
-        <Text size={times ? 24 : 18} weight="bold" color={tokens.foreground} {...FIXED_LINE}>
-          {headline}
-        </Text>
-        {detail ? (
-          <Text size={13} color={tokens.muted} maxScale={1} numberOfLines={2}>
-            {detail}
+    <Touchable
+      accessibilityLabel={describeContent(content)}
+      onPress={() => router.navigate(getDeepLinkPath(content.url) as Href)}
+    >
+      <Frame className="min-h-[148px] gap-1.5 p-3.5">
+        <View className="flex-row items-center gap-1.5">
+          <Icon name={ICONS[kind]} size={14} color={tokens.accent} />
+          <Text size={13} weight="medium" color={tokens.muted} className="flex-1" {...FIXED_LINE}>
+            {title}
+          </Text>
+        </View>
+        <View className="grow justify-center">
+          <Text size={times ? 24 : 18} weight="bold" color={tokens.foreground} {...FIXED_LINE}>
+            {headline}
+          </Text>
+          {detail ? (
+            <Text size={13} color={tokens.muted} maxScale={1} numberOfLines={2}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {note ? (
+          <Text size={13} weight="semibold" color={tokens.accent} {...FIXED_LINE}>
+            {note}
           </Text>
         ) : null}
-      </View>
-      {note ? (
-        <Text size={13} weight="semibold" color={tokens.accent} {...FIXED_LINE}>
-          {note}
-        </Text>
-      ) : null}
-      {progress !== undefined && <ProgressBar accessibilityLabel={title} progress={progress} />}
-      {times && <TimeColumns times={times} />}
-    </Frame>
+        {progress !== undefined && <ProgressBar accessibilityLabel={title} progress={progress} />}
+        {times && <TimeColumns times={times} />}
+      </Frame>
+    </Touchable>
   );
 }

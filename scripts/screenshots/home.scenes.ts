@@ -42,6 +42,8 @@ test('home', async ({ app }) => {
 test('more', async ({ app }) => {
   await app.launch('/more');
   await captureScene(app, 'more');
+  await app.getText(/^Version/).scrollIntoViewIfNeeded();
+  await captureScene(app, 'more-scrolled');
   await app.getControl(/^Theme/).click();
   await captureScene(app, 'more-theme');
   await app.getControl('Close').click();

@@ -101,6 +101,12 @@ it.each([
   expect(screen.queryByText('Nothing here')).toBeNull();
 });
 
+it('follows a widget’s link from its preview', async () => {
+  const { getUrl } = await launchApp('/widgets');
+  await pressControl(/^Listening, Start listening/);
+  expect(getUrl()).toBe('/listen');
+});
+
 it('points to the steps when the launcher cannot add a widget', async () => {
   const device = createFakeDevice();
   device.homeScreenWidgets.requestPin = async () => false;

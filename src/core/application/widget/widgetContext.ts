@@ -7,6 +7,8 @@ import type { Instant } from '../../domain/time/civilDate';
 /** Today and the seven days after it. */
 export const COVERED_DAY_COUNT = 8;
 
+const LINK_PREFIX = 'qurancompanion://';
+
 export interface WidgetContext {
   now: Instant;
   /** The phone's time zone. */
@@ -17,5 +19,9 @@ export interface WidgetContext {
 }
 
 export function createDeepLink(path: string): string {
-  return `qurancompanion:///${path}`;
+  return `${LINK_PREFIX}/${path}`;
+}
+
+export function getDeepLinkPath(url: string): string {
+  return url.slice(LINK_PREFIX.length);
 }

@@ -62,6 +62,7 @@ export function assertIosBundle(project: NativeProject): void {
     sources: string[];
   };
   const relativeSources = sources.map((source) => source.replace(REPOSITORY_ROOT, ''));
+  assert.ok(!relativeSources.some((source) => source.endsWith('three.module.js')), 'three is bundled twice');
   assert.ok(relativeSources.includes('/AppRoot.tsx'), 'the source map does not list AppRoot.tsx');
   assert.deepEqual(
     relativeSources.filter((source) => NON_PRODUCTION_SOURCE.test(source)),

@@ -18,6 +18,13 @@ jest.mock('react-native-reanimated/mock', () => {
 // The picker's Android entry requires native modules that jest-expo lacks. Tests fire `valueChange` on this view.
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 
+// A native build embeds the app config.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = { version: require('@/package.json').version };
+  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
+});
+
 // FlashList measures its views natively. These sizes give it a phone's viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -13,7 +13,7 @@ import type { Instant } from '@/src/core/domain/time/civilDate';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
-const BOOKMARK_WORD_COUNT = 12;
+const BOOKMARK_WORD_COUNT = 14;
 const REFLECTION_WORD_COUNT = 7;
 /** More than three lines hold. The rest of a long reflection would be laid out only to be hidden. */
 const MAX_PREVIEW_LENGTH = 400;
@@ -36,25 +36,27 @@ export function LibraryCard({ id, ayah, savedAt, body, onPress, onDelete }: Libr
     <View className="pb-2">
       {/* The list recycles this view for other records, which must not inherit its swipe position. */}
       <SwipeToDelete key={id} testID={`swipe-${getAyahKey(ayah)}`} onDelete={onDelete}>
-        <AyahCard
-          ayah={ayah}
-          date={date}
-          spokenText={preview}
-          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-          onPress={onPress}
-        >
-          {preview ? (
-            <>
-              <AyahExcerpt words={ayah.words} wordCount={REFLECTION_WORD_COUNT} size={18} color="muted" />
-              <Text typeface={detectLanguage(preview) ?? language} numberOfLines={3} className="mb-1">
-                {preview}
-              </Text>
-            </>
-          ) : (
-            <AyahExcerpt words={ayah.words} wordCount={BOOKMARK_WORD_COUNT} />
-          )}
-        </AyahCard>
+        {(isSwiped) => (
+          <AyahCard
+            ayah={ayah}
+            date={date}
+            spokenText={preview}
+            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+            onPress={() => !isSwiped() && onPress()}
+          >
+            {preview ? (
+              <>
+                <AyahExcerpt words={ayah.words} wordCount={REFLECTION_WORD_COUNT} size={18} color="muted" />
+                <Text typeface={detectLanguage(preview) ?? language} numberOfLines={3} className="mb-1">
+                  {preview}
+                </Text>
+              </>
+            ) : (
+              <AyahExcerpt words={ayah.words} wordCount={BOOKMARK_WORD_COUNT} />
+            )}
+          </AyahCard>
+        )}
       </SwipeToDelete>
     </View>
   );

@@ -14,7 +14,6 @@ import { TextInput } from '@/components/ui/TextInput';
 import { Touchable } from '@/components/ui/Touchable';
 import { INTERFACE_FONTS } from '@/constants/fonts';
 import { useReflectionEditor } from '@/hooks/library/useReflectionEditor';
-import { openAyah } from '@/hooks/mushaf/readerLinks';
 import { useAyah } from '@/hooks/mushaf/useAyah';
 import { useLocale } from '@/providers/LanguageProvider';
 import { detectLanguage } from '@/src/core/domain/library/detectLanguage';
@@ -33,14 +32,14 @@ const SAVE_STATUSES = {
   notSaved: { icon: 'alert-circle', color: 'error' },
 } as const;
 
-function AyahQuote({ reference }: { reference: AyahReference }): ReactNode {
+function AyahQuote({ reference, onPress }: { reference: AyahReference; onPress(): void }): ReactNode {
   const { t } = useLocale();
   return (
     <QueryView query={useAyah(reference)} placeholder={<Skeleton rowCount={1} />}>
       {(ayah) => (
         <Touchable
           accessibilityLabel={`${t('library.editor.openAyah')}, ${ayah.textPlain}`}
-          onPress={() => openAyah(ayah)}
+          onPress={onPress}
           className="rounded-card border border-ink-placeholder bg-paper px-4 py-3"
         >
           <Text typeface="quran" size={22} color="ink" align="center" maxScale={1.5}>
@@ -82,7 +81,7 @@ function StatusLine({ body, hasSaveFailed }: { body: string; hasSaveFailed: bool
 
 export function ReflectionEditor({ initialReflection }: { initialReflection: Reflection }): ReactNode {
   const { t, formatter, language } = useLocale();
-  const { reflection, hasSaveFailed, refusedLength, setBody, retrySave, deleteAndClose } =
+  const { reflection, hasSaveFailed, refusedLength, setBody, retrySave, deleteAndClose, closeAndOpenAyah } =
     useReflectionEditor(initialReflection);
   const bodyLanguage = detectLanguage(reflection.body) ?? language;
   return (
@@ -121,7 +120,7 @@ export function ReflectionEditor({ initialReflection }: { initialReflection: Ref
         )}
       </View>
       <ScreenScrollView>
-        <AyahQuote reference={reflection} />
+        <AyahQuote reference={reflection} onPress={closeAndOpenAyah} />
         {/* It has no maxLength, which would cut a long paste without telling the user. */}
         <TextInput
           multiline

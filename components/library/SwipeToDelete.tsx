@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -11,11 +11,13 @@ import { useLocale } from '@/providers/LanguageProvider';
 const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 110;
 
-type SwipeToDeleteProps = PropsWithChildren<{
+interface SwipeToDeleteProps {
   testID: string;
   /** Resolves to false when the record is still there, which returns the card to its position. */
   onDelete(): Promise<boolean>;
-}>;
+  /** `isSwiped` lets the card ignore a press that ends a swipe or lands on it while it slides away. */
+  children(isSwiped: () => boolean): ReactNode;
+}
 
 /** Deletes on a swipe towards the start of the line. The opposite direction stays free for the back gesture. */
 export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps): ReactNode {
@@ -51,7 +53,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
             <Icon name="trash-2" size={24} color="error" />
           </View>
         </Animated.View>
-        <Animated.View style={cardStyle}>{children}</Animated.View>
+        <Animated.View style={cardStyle}>{children(() => distance.get() > 0)}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -17,7 +17,7 @@ import { SearchPrompt } from './SearchPrompt';
 import { SearchResultCard } from './SearchResultCard';
 
 /** In screen heights, so that the next rows are ready before the user reaches them. */
-const LOAD_MORE_THRESHOLD = 3;
+const LOAD_MORE_THRESHOLD = 2;
 
 interface SearchResultListProps {
   outcome: SearchOutcome;

@@ -4,6 +4,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useId, useState } from 'react';
 
 import { goBack } from '@/hooks/goBack';
+import { openAyah } from '@/hooks/mushaf/readerLinks';
 import { useFeedback } from '@/providers/FeedbackProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
@@ -66,6 +67,7 @@ interface ReflectionEditor extends AutosaveState {
   setBody(body: string): void;
   retrySave(): void;
   deleteAndClose(): Promise<void>;
+  closeAndOpenAyah(): void;
 }
 
 export function useReflectionEditor(initialReflection: Reflection): ReflectionEditor {
@@ -85,10 +87,17 @@ export function useReflectionEditor(initialReflection: Reflection): ReflectionEd
     if (await deleteReflection(state.reflection)) goBack();
   }
 
+  /** The reader can reopen this reflection, and two editors of it would overwrite each other's text. */
+  function closeAndOpenAyah(): void {
+    goBack();
+    if (!state.hasSaveFailed) openAyah(state.reflection);
+  }
+
   return {
     ...state,
     setBody: (body) => autosaver.setBody(body),
     retrySave: () => void autosaver.saveChanges(),
     deleteAndClose,
+    closeAndOpenAyah,
   };
 }

@@ -56,6 +56,13 @@ describe('a reflection', () => {
     expect(await screen.findByLabelText(/^Al-Ikhlas 112:1, .*Edited$/)).toBeOnTheScreen();
   });
 
+  it('closes its editor when its ayah is opened', async () => {
+    const { getUrl } = await openEditor();
+    await pressControl(/^Open in the Mushaf/);
+    expect(decodeURIComponent(getUrl())).toBe('/reader?ayah=112:1');
+    expect(screen.queryByLabelText('Your reflection', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('refuses a paste over 5,000 characters with a message', async () => {
     await openEditor();
     await typeText('Your reflection', 'a'.repeat(5001));

@@ -3,7 +3,7 @@ import type { Ayah, AyahReference } from '../../domain/quran/types';
 import { findMatchedWordIndexes } from '../../domain/search/findMatches';
 import type { SearchMatches, SearchTexts } from '../../domain/search/types';
 
-export const SEARCH_BATCH_SIZE = 20;
+export const SEARCH_BATCH_SIZE = 10;
 
 export interface SearchResult {
   ayah: Ayah;

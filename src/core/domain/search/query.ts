@@ -1,9 +1,9 @@
 import { normalizeText } from '../text/normalizeText';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 1000;
 
-export type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
+type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
 
 /** Marks, spaces and punctuation do not count towards the minimum length. */
 export function getQueryStatus(query: string): QueryStatus {

@@ -18,7 +18,7 @@ export interface LibraryTable {
   /** Row fields in camel case. `getColumnName` gives their columns. */
   fields: string[];
   convertFromRows(rows: Row[]): unknown;
-  convertToRows(library: Library): object[];
+  convertToRows(library: Library): Row[];
 }
 
 export function getColumnName(field: string): string {
@@ -28,7 +28,7 @@ export function getColumnName(field: string): string {
 function defineListTable(
   name: string,
   schema: { shape: object },
-  selectRecords: (library: Library) => object[],
+  selectRecords: (library: Library) => Row[],
 ): LibraryTable {
   return {
     name,
@@ -42,7 +42,7 @@ function defineListTable(
 function defineSingleRowTable(
   name: string,
   schema: { shape: object },
-  selectRecord: (library: Library) => object | null,
+  selectRecord: (library: Library) => Row | null,
 ): LibraryTable {
   return {
     name,

@@ -11,13 +11,14 @@ function selectRows(connection: SqlConnection, { name, fields }: LibraryTable): 
 async function replaceRows(
   connection: SqlConnection,
   { name, fields }: LibraryTable,
-  rows: object[],
+  rows: Row[],
 ): Promise<void> {
-  const values = fields.map((field) => `value ->> '${field}'`);
+  const values = fields.map((_, index) => `value ->> ${index}`);
+  const tuples = rows.map((row) => fields.map((field) => row[field]));
   await connection.run(`DELETE FROM ${name}`);
   await connection.run(
     `INSERT INTO ${name} (${fields.map(getColumnName).join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(tuples)],
   );
 }
 

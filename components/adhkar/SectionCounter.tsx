@@ -48,17 +48,14 @@ export function SectionCounter({
   );
   useScreenAwake();
 
-  function restartSection(): void {
-    resetSection(() => scrollToCard(0));
-  }
-
+  // Always asks: the completion card can appear under a thumb that is still tapping.
   async function confirmRestart(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('adhkar.counter.restartTitle'),
       message: t('adhkar.counter.restartMessage'),
-      confirmLabel: t('adhkar.counter.restart'),
+      confirmLabel: t('adhkar.counter.reset'),
     });
-    if (isConfirmed) restartSection();
+    if (isConfirmed) resetSection(() => scrollToCard(0));
   }
 
   return (
@@ -69,9 +66,9 @@ export function SectionCounter({
         actions={
           <IconButton
             icon="rotate-ccw"
-            accessibilityLabel={t('adhkar.counter.reset')}
+            accessibilityLabel={t('adhkar.counter.restartChapter')}
             isDisabled={!isStarted}
-            onPress={isComplete ? restartSection : confirmRestart}
+            onPress={confirmRestart}
           />
         }
       />
@@ -102,7 +99,7 @@ export function SectionCounter({
       </ScrollView>
       {isComplete && (
         <View className="px-4 pt-2" style={{ paddingBottom: contentPadding.paddingBottom }}>
-          <CompletionCard onRestart={restartSection} />
+          <CompletionCard onRestart={confirmRestart} />
         </View>
       )}
     </>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
-import { useSavePlan } from '@/hooks/khatma/usePlans';
+import { useUpdatePlan } from '@/hooks/khatma/usePlans';
 import { useLocale } from '@/providers/LanguageProvider';
 import type { KhatmaPlan } from '@/src/core/domain/khatma/khatmaPlan';
 import { changeEndDate, restartPlan, resumePlan, suggestEndDate } from '@/src/core/domain/khatma/planChanges';
@@ -32,7 +32,7 @@ interface PhasePanelProps {
 export function PhasePanel({ plan, phase, today, onReadUpTo }: PhasePanelProps): ReactNode {
   const locale = useLocale();
   const { t, formatter } = locale;
-  const savePlan = useSavePlan();
+  const updatePlan = useUpdatePlan(plan.id);
   const { title, message } = describePhase(plan, phase, locale);
   const suggestedEndDate = suggestEndDate(plan, today);
 
@@ -51,18 +51,21 @@ export function PhasePanel({ plan, phase, today, onReadUpTo }: PhasePanelProps):
         <>
           <Button
             label={t('khatma.actions.extend', { date: formatter.formatDate(suggestedEndDate, 'dayMonth') })}
-            onPress={() => savePlan.mutate(changeEndDate(plan, suggestedEndDate, today))}
+            onPress={() => updatePlan.mutate((stored) => changeEndDate(stored, suggestedEndDate, today))}
           />
           <Button label={t('khatma.actions.readUpTo')} variant="tinted" isCompact onPress={onReadUpTo} />
         </>
       )}
       {phase === 'paused' && (
-        <Button label={t('khatma.actions.resume')} onPress={() => savePlan.mutate(resumePlan(plan, today))} />
+        <Button
+          label={t('khatma.actions.resume')}
+          onPress={() => updatePlan.mutate((stored) => resumePlan(stored, today))}
+        />
       )}
       {phase === 'completed' && (
         <Button
           label={t('khatma.actions.restart')}
-          onPress={() => savePlan.mutate(restartPlan(plan, today))}
+          onPress={() => updatePlan.mutate((stored) => restartPlan(stored, today))}
         />
       )}
     </View>

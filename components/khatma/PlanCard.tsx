@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useSavePlan } from '@/hooks/khatma/usePlans';
+import { useUpdatePlan } from '@/hooks/khatma/usePlans';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLocale } from '@/providers/LanguageProvider';
 import { countPlanDays, countPlanPages, type KhatmaPlan } from '@/src/core/domain/khatma/khatmaPlan';
@@ -20,7 +20,7 @@ import { ReadUpToSheet } from './ReadUpToSheet';
 
 export function PlanCard({ plan, today }: { plan: KhatmaPlan; today: CivilDate }): ReactNode {
   const { t, formatter } = useLocale();
-  const savePlan = useSavePlan();
+  const updatePlan = useUpdatePlan(plan.id);
   const isLargeText = useLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { phase, portion } = getPlanState(plan, today);
@@ -60,7 +60,7 @@ export function PlanCard({ plan, today }: { plan: KhatmaPlan; today: CivilDate }
           icon="rotate-ccw"
           variant="plain"
           isCompact
-          onPress={() => savePlan.mutate(undoTodayReading(plan, today))}
+          onPress={() => updatePlan.mutate((stored) => undoTodayReading(stored, today))}
         />
       )}
       <ReadUpToSheet

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { DateTimePicker } from '@/components/ui/DateTimePicker';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDeletePlan, useSavePlan } from '@/hooks/khatma/usePlans';
+import { useDeletePlan, useUpdatePlan } from '@/hooks/khatma/usePlans';
 import { useFeedback } from '@/providers/FeedbackProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import type { KhatmaPlan } from '@/src/core/domain/khatma/khatmaPlan';
@@ -14,7 +14,7 @@ import type { CivilDate } from '@/src/core/domain/time/civilDate';
 export function PlanToolbar({ plan, today }: { plan: KhatmaPlan; today: CivilDate }): ReactNode {
   const { t, formatter } = useLocale();
   const { requestConfirmation, showToast } = useFeedback();
-  const savePlan = useSavePlan();
+  const updatePlan = useUpdatePlan(plan.id);
   const deletePlan = useDeletePlan();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const earliestDate = getEarliestEndDate(plan, today);
@@ -26,7 +26,7 @@ export function PlanToolbar({ plan, today }: { plan: KhatmaPlan; today: CivilDat
         message: t(`khatma.errors.${error}`, { date: formatter.formatDate(earliestDate, 'long') }),
       });
     } else {
-      savePlan.mutate(changeEndDate(plan, endDate, today));
+      updatePlan.mutate((stored) => changeEndDate(stored, endDate, today));
     }
   }
 
@@ -56,7 +56,7 @@ export function PlanToolbar({ plan, today }: { plan: KhatmaPlan; today: CivilDat
             variant="control"
             color="muted"
             accessibilityLabel={t('khatma.actions.pause')}
-            onPress={() => savePlan.mutate(pausePlan(plan, today))}
+            onPress={() => updatePlan.mutate((stored) => pausePlan(stored, today))}
           />
         </>
       )}

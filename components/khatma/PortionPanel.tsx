@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useSavePlan } from '@/hooks/khatma/usePlans';
+import { useUpdatePlan } from '@/hooks/khatma/usePlans';
 import { openPage } from '@/hooks/mushaf/readerLinks';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLocale } from '@/providers/LanguageProvider';
@@ -26,18 +26,12 @@ interface PortionPanelProps {
 export function PortionPanel({ plan, portion, today, onReadUpTo }: PortionPanelProps): ReactNode {
   const locale = useLocale();
   const { t, formatter } = locale;
-  const savePlan = useSavePlan();
+  const updatePlan = useUpdatePlan(plan.id);
   const isLargeText = useLargeText();
   const buttonClass = isLargeText ? '' : 'flex-1';
   const { isDone } = portion;
   return (
     <>
-      {portion.isAdjusted && (
-        <Banner
-          icon="sunrise"
-          message={t('khatma.portion.adjusted', { date: formatter.formatDate(plan.endDate, 'dayMonth') })}
-        />
-      )}
       <View className="gap-3 rounded-control border border-border p-4">
         <View className="gap-0.5">
           <View className="flex-row items-center gap-2">
@@ -75,7 +69,7 @@ export function PortionPanel({ plan, portion, today, onReadUpTo }: PortionPanelP
             isCompact
             isDisabled={isDone}
             className={buttonClass}
-            onPress={() => savePlan.mutate(recordReading(plan, portion.lastPage, today))}
+            onPress={() => updatePlan.mutate((stored) => recordReading(stored, portion.lastPage, today))}
           />
           <Button
             label={t('khatma.actions.readUpTo')}
@@ -86,6 +80,13 @@ export function PortionPanel({ plan, portion, today, onReadUpTo }: PortionPanelP
           />
         </View>
       </View>
+      {/* Below the buttons: the notice disappears with the first record, and must not move them. */}
+      {portion.isAdjusted && (
+        <Banner
+          icon="sunrise"
+          message={t('khatma.portion.adjusted', { date: formatter.formatDate(plan.endDate, 'dayMonth') })}
+        />
+      )}
     </>
   );
 }

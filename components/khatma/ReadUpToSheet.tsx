@@ -5,7 +5,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useSavePlan } from '@/hooks/khatma/usePlans';
+import { useUpdatePlan } from '@/hooks/khatma/usePlans';
 import { useLocale } from '@/providers/LanguageProvider';
 import type { KhatmaPlan } from '@/src/core/domain/khatma/khatmaPlan';
 import { recordReading } from '@/src/core/domain/khatma/planChanges';
@@ -22,7 +22,7 @@ interface ReadUpToFormProps {
 
 function ReadUpToForm({ plan, today, initialPage, onClose }: ReadUpToFormProps): ReactNode {
   const { t, formatter } = useLocale();
-  const savePlan = useSavePlan();
+  const updatePlan = useUpdatePlan(plan.id);
   const [pageText, setPageText] = useState(formatter.formatDigits(initialPage));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const page = parsePageNumber(pageText, plan.startPage);
@@ -30,7 +30,8 @@ function ReadUpToForm({ plan, today, initialPage, onClose }: ReadUpToFormProps):
 
   function submitPage(): void {
     setIsSubmitted(true);
-    if (page !== null) savePlan.mutate(recordReading(plan, page, today), { onSuccess: onClose });
+    if (page !== null)
+      updatePlan.mutate((stored) => recordReading(stored, page, today), { onSuccess: onClose });
   }
 
   return (
@@ -51,7 +52,7 @@ function ReadUpToForm({ plan, today, initialPage, onClose }: ReadUpToFormProps):
           {formatter.formatAyahRange(getPageRange(page))}
         </Text>
       )}
-      <Button label={t('common.save')} isBusy={savePlan.isPending} onPress={submitPage} />
+      <Button label={t('common.save')} isBusy={updatePlan.isPending} onPress={submitPage} />
     </View>
   );
 }

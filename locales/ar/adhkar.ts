@@ -40,7 +40,8 @@ export const adhkar: ArabicTranslation<typeof english> = {
   },
   counter: {
     label: 'العدّاد، {{value}}',
-    reset: 'تصفير العدّادات',
+    reset: 'تصفير',
+    restartChapter: 'ابدأ هذا الباب من جديد',
     progress: 'التقدّم في الباب',
     restart: 'ابدأ من جديد',
     restartTitle: 'بدء هذا الباب من جديد؟',

@@ -22,7 +22,7 @@ export const khatma: ArabicTranslation<typeof english> = {
   dailyPageCount_few: '{{count}} صفحات في اليوم',
   dailyPageCount_many: '{{count}} صفحة في اليوم',
   dailyPageCount_other: '{{count}} صفحة في اليوم',
-  endsOn: 'تنتهي في {{date}}',
+  endsOn: 'حتى {{date}}',
   pageRange: 'الصفحات {{firstPage}}–{{lastPage}}',
   dayOfPlan: 'اليوم {{dayNumber}} من {{dayCount}}',
   progress: 'تقدّم الختمة',

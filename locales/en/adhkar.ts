@@ -29,7 +29,8 @@ export const adhkar = {
   },
   counter: {
     label: 'Count, {{value}}',
-    reset: 'Reset the counters',
+    reset: 'Reset',
+    restartChapter: 'Start this chapter again',
     progress: 'Chapter progress',
     restart: 'Start again',
     restartTitle: 'Start this chapter again?',

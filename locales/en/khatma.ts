@@ -7,7 +7,7 @@ export const khatma = {
   dayCount_other: '{{count}} days',
   dailyPageCount_one: '{{count}} page a day',
   dailyPageCount_other: '{{count}} pages a day',
-  endsOn: 'Ends on {{date}}',
+  endsOn: 'Until {{date}}',
   pageRange: 'Pages {{firstPage}}–{{lastPage}}',
   dayOfPlan: 'day {{dayNumber}} of {{dayCount}}',
   progress: 'Khatma progress',

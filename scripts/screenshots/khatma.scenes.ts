@@ -1,6 +1,6 @@
 import { test } from '@/test/e2e/PreviewApp';
 
-import { captureScene } from './captureScene';
+import { captureScene, takeShot, writeContactSheet } from './captureScene';
 
 test('new plan', async ({ app }) => {
   await app.launch('/khatma');
@@ -27,12 +27,13 @@ test('plan states', async ({ app }) => {
   }
 });
 
-test('home card', async ({ app }) => {
-  await app.launch('/');
-  await app.getControl(/^Evening adhkar/).scrollIntoViewIfNeeded();
-  await captureScene(app, 'khatma-home-invitation');
-  await app.runAction('Sample khatma plan');
-  await app.runAction('Sample adhkar progress');
-  await app.getControl(/^Evening adhkar/).scrollIntoViewIfNeeded();
-  await captureScene(app, 'khatma-home-portion');
+test('home cards in large text', async ({ app }) => {
+  await app.launch('/', { preferences: { textScale: 2 } });
+  await app.page.setViewportSize({ width: 360, height: 1700 });
+  const shots = [await takeShot(app)];
+  for (const action of ['Sample khatma plan', 'Sample adhkar progress', 'Sample khatma plan: overdue']) {
+    await app.runAction(action);
+    shots.push(await takeShot(app));
+  }
+  writeContactSheet('khatma-home-large-text', shots);
 });

@@ -1,4 +1,3 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -15,10 +14,11 @@ async function tapCounter(id: string, tapCount = 1) {
 }
 
 async function pickTime(hours: number, minutes: number) {
-  act(() =>
-    screen
-      .UNSAFE_getByType(NativeDateTimePicker)
-      .props.onValueChange({}, new Date(2001, 0, 15, hours, minutes)),
+  fireEvent(
+    screen.UNSAFE_getByType('DateTimePicker' as never),
+    'valueChange',
+    {},
+    new Date(2001, 0, 15, hours, minutes),
   );
   if (Platform.OS === 'ios') await pressControl('Done');
   await advanceTime(1000);
@@ -49,6 +49,7 @@ it('completes a chapter and starts it again', async () => {
   expect(screen.getByText('Chapter completed')).toBeOnTheScreen();
 
   await pressControl('Start again');
+  await pressControl('Reset');
 
   expect(getCounter('124.1')).toHaveAccessibleName('Count, 3 times');
 });

@@ -37,6 +37,15 @@ it('creates one plan on a double tap', async () => {
   expect(await services.repositories.khatmaPlans.listPlans()).toHaveLength(1);
 });
 
+it('keeps both of two changes made before the card refreshes', async () => {
+  await launchWithPlan();
+
+  for (const label of ['Mark done', 'Mark done', 'Pause']) fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+
+  expect(await screen.findByText('Paused at page 22')).toBeOnTheScreen();
+});
+
 it('names the valid range at an invalid start page', async () => {
   await launchApp('/khatma/new');
 

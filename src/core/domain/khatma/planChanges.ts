@@ -59,11 +59,12 @@ export function undoTodayReading(plan: KhatmaPlan, today: CivilDate): KhatmaPlan
 }
 
 export function pausePlan(plan: KhatmaPlan, today: CivilDate): KhatmaPlan {
-  return { ...plan, status: 'paused', statusDate: today };
+  return plan.status === 'active' ? { ...plan, status: 'paused', statusDate: today } : plan;
 }
 
 /** Moves the end date by the paused days, so that a pause never lengthens the portions. */
 export function resumePlan(plan: KhatmaPlan, today: CivilDate): KhatmaPlan {
+  if (plan.status !== 'paused') return plan;
   const endDate = addDays(plan.endDate, countIdleDays(plan, today));
   return { ...plan, endDate, status: 'active', statusDate: today };
 }

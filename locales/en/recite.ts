@@ -16,8 +16,8 @@ export const recite = {
   },
   picker: {
     title: 'Choose a passage',
-    kinds: { surah: 'Surah', page: 'Page', quarter: 'Hizb', juz: 'Juz' },
-    searchSurah: 'Surah name or number',
+    kinds: { surah: 'Surah', page: 'Page', quarter: '¼ Hizb', juz: 'Juz' },
+    searchSurah: 'Find a surah',
     noSurah: 'No surah has that name or number.',
     otherSurah: 'Choose another surah',
     fromAyah: 'From ayah',
@@ -29,7 +29,7 @@ export const recite = {
   },
   model: {
     title: 'Get ready to recite aloud',
-    message: 'Your phone needs the recitation model once. After that it follows you without a connection.',
+    message: 'One download lets your phone follow your voice. Until then, you can reveal the words by tap.',
     failedTitle: 'The model could not be opened',
     failedMessage:
       'The file may be damaged, or your phone may be short of memory. Close other apps and try again, or download it again.',
@@ -84,10 +84,10 @@ export const recite = {
     confirm: 'Leave',
   },
   prompt: {
-    skippedTitle: 'Some words may have been skipped',
-    skippedMessage: 'The page is waiting in {{ayah}}.',
+    skippedTitle: 'Did you skip some words?',
+    skippedMessage: 'The next word is in {{ayah}}.',
     similarTitle: 'That sounds like {{ayah}}',
-    similarMessage: 'It is easy to confuse the two. The page is waiting in {{ayah}}.',
+    similarMessage: 'The two are easy to confuse. Your next word is in {{ayah}}.',
     retry: 'Retry from there',
     show: 'Show the words',
     continue: 'Continue',
@@ -101,7 +101,7 @@ export const recite = {
   },
   summary: {
     title: 'Your recitation',
-    accuracy: 'Accuracy {{percent}}',
+    accuracy: 'Accuracy',
     perfect: 'Not one stumble',
     reviewTitle: 'Words to look at',
     reviewMessage: 'The phone can mishear. Dismiss anything that you recited correctly.',

@@ -30,12 +30,13 @@ test('tab', async ({ app }) => {
   await app.getControl('To ayah').fill('300');
   await app.getControl('Use this passage').click();
   await captureScene(app, 'recite-picker-ayahs');
-  await app.getControl('Hizb').click();
+  await app.getControl('¼ Hizb').click();
   await captureScene(app, 'recite-picker-hizb');
 });
 
 test('setup', async ({ app }) => {
   await app.launch('/recitation?from=1:1&to=1:7', { controls: { 'microphone permission': 'blocked' } });
+  await app.getControl(/^Download model/).waitFor();
   await captureScene(app, 'recite-model-absent');
   await downloadModel(app);
   await captureScene(app, 'recite-microphone-blocked');

@@ -28,8 +28,8 @@ export function ControlButton({
       accessibilityLabel={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`shrink flex-row items-center justify-center gap-1.5 rounded-control px-3 ${isPrimary ? 'bg-accent' : 'bg-accent-tint'}`}
-      style={{ minHeight: 48, minWidth: 88 }}
+      className={`flex-1 flex-row items-center justify-center gap-1.5 rounded-control px-1.5 ${isPrimary ? 'bg-accent' : 'bg-accent-tint'}`}
+      style={{ minHeight: 48 }}
     >
       {!isLargeText && <Icon name={icon} size={18} color={color} />}
       <Text size={14} weight="semibold" color={color} align="center" maxScale={1.25} className="shrink">

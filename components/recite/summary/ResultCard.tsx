@@ -21,10 +21,13 @@ export function ResultCard({ session }: { session: RecitationSession }): ReactNo
   const percent = formatter.formatPercent(accuracy);
   return (
     <Card className="items-center gap-3 p-4">
-      <View accessible accessibilityLabel={t('recite.summary.accuracy', { percent })}>
-        <ProgressRing size={124} strokeWidth={8} progress={accuracy}>
+      <View accessible accessibilityLabel={`${t('recite.summary.accuracy')} ${percent}`}>
+        <ProgressRing size={132} strokeWidth={8} progress={accuracy}>
           <Text size={32} weight="bold" maxScale={1} isTabular>
             {percent}
+          </Text>
+          <Text size={13} color="muted" maxScale={1}>
+            {t('recite.summary.accuracy')}
           </Text>
         </ProgressRing>
       </View>

@@ -7,7 +7,8 @@ import { convertToStandardUnicode } from '@/src/core/domain/quran/convertToStand
 import type { Passage } from '@/src/core/domain/recitation/Passage';
 import type { Stumble } from '@/src/core/domain/recitation/summary';
 
-const CONTEXT_WORD_COUNT = 3;
+const PRECEDING_WORD_COUNT = 3;
+const FOLLOWING_WORD_COUNT = 2;
 const MAX_STUMBLE_WORD_COUNT = 12;
 
 function QuranWords({ words }: { words: string[] }): ReactNode {
@@ -23,9 +24,9 @@ export function StumbleContext({ passage, stumble }: { passage: Passage; stumble
   const { position, wordCount } = stumble;
   const isShortened = wordCount > MAX_STUMBLE_WORD_COUNT;
   const end = position + Math.min(wordCount, MAX_STUMBLE_WORD_COUNT);
-  const precedingWords = passage.listWordTexts(position - CONTEXT_WORD_COUNT, position);
+  const precedingWords = passage.listWordTexts(position - PRECEDING_WORD_COUNT, position);
   const words = passage.listWordTexts(position, end);
-  const followingWords = isShortened ? [] : passage.listWordTexts(end, end + CONTEXT_WORD_COUNT);
+  const followingWords = isShortened ? [] : passage.listWordTexts(end, end + FOLLOWING_WORD_COUNT);
   return (
     <View
       accessible

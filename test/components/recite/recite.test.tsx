@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -13,6 +13,7 @@ import {
   setAppState,
   typeText,
 } from '@/test/support/launchApp';
+import { LONDON, seedLocation } from '@/test/support/prayerLocations';
 
 const WORD_DURATION_MS = 300;
 const FINAL_SILENCE_MS = 1200;
@@ -47,7 +48,7 @@ describe('the Recite tab', () => {
   it('opens ayahs typed in Arabic-Indic digits', async () => {
     const { getUrl } = await launchApp('/recite');
     await pressControl(/^Choose a passage/);
-    await typeText('Surah name or number', 'mulk');
+    await typeText('Find a surah', 'mulk');
     await pressControl(/^Al-Mulk/);
     await typeText('To ayah', '١٢');
     await pressControl('Use this passage');
@@ -75,6 +76,14 @@ describe('the Recite tab', () => {
 });
 
 describe('before reciting', () => {
+  it('runs from an ayah of the Mushaf to the end of its surah', async () => {
+    const { getUrl } = await launchApp('/reader?page=562');
+    await reportLayout('reader-viewport');
+    fireEvent(screen.getByLabelText(/^Al-Mulk 67:3,/), 'accessibilityAction');
+    await pressControl('Recite from here');
+    expect(decodeURIComponent(getUrl())).toBe('/recitation?from=67:3&to=67:30&mode=voice');
+  });
+
   it.each(['from=2:5&to=2:1', 'from=1:8&to=1:9'])('rejects the link %s', async (query) => {
     await launchApp(`/recitation?${query}`);
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
@@ -126,6 +135,17 @@ describe('reciting aloud', () => {
     await speak(device, 'الرحمن الرحيم');
     await pressControl('Stop');
     expect(await screen.findByLabelText('Correct: 4')).toBeOnTheScreen();
+  });
+
+  it('closes the microphone for the adhan', async () => {
+    const { device } = await launchApp('/recitation?from=1:1&to=1:2', {
+      seed: (services) => Promise.all([installFakeModel(services), seedLocation(LONDON)(services)]),
+    });
+    await screen.findByText('Begin when you are ready.');
+    act(() => device.scheduler.deliverAlarm('prayer:2027-01-10:dhuhr'));
+    await advanceTime();
+    expect(screen.getByText(/^Paused for the adhan/)).toBeOnTheScreen();
+    expect(device.speech.openStreamCount).toBe(0);
   });
 
   it('asks after a skipped ayah, and shows its words on request', async () => {

@@ -28,7 +28,7 @@ export const INITIAL_ALIGNMENT: Alignment = {
   isAfterUnclearSpeech: false,
 };
 
-export type Verdict = 'correct' | 'mistake' | 'skipped' | 'pending';
+type Verdict = 'correct' | 'mistake' | 'skipped' | 'pending';
 
 const VERDICTS: Record<WordMark['kind'], Verdict> = {
   mistake: 'mistake',

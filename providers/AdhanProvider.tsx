@@ -11,7 +11,7 @@ import { createPrayerSettingsQuery } from './createPrayerSettingsQuery';
 import { createRequiredContext } from './createRequiredContext';
 import { useFeedback } from './FeedbackProvider';
 import { useLocale } from './LanguageProvider';
-import { usePausePlayback } from './PlayerProvider';
+import { usePausePlayback, usePlayer } from './PlayerProvider';
 import { usePreference, useServices } from './ServicesProvider';
 import { subscribeToForeground } from './subscribeToForeground';
 import { useToday } from './useClock';
@@ -69,6 +69,14 @@ function useAlarmEvents({ alarmSync, player, playAdhan }: Adhan): void {
   }, [player]);
 }
 
+function useRecitationPauses({ adhanTimes }: AlarmSync): void {
+  const recitationPlayer = usePlayer();
+  useEffect(
+    () => adhanTimes.subscribe(() => recitationPlayer.setAdhanTimes(adhanTimes.getState())),
+    [adhanTimes, recitationPlayer],
+  );
+}
+
 export function AdhanProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const pausePlayback = usePausePlayback();
@@ -84,6 +92,7 @@ export function AdhanProvider({ children }: PropsWithChildren): ReactNode {
   );
   const adhan = useMemo(() => ({ alarmSync, player, playAdhan }), [alarmSync, player, playAdhan]);
 
+  useRecitationPauses(alarmSync);
   useRescheduling(alarmSync);
   useAlarmEvents(adhan);
 

@@ -32,7 +32,7 @@ function PlayingCard({ title, voiceName }: { title: string; voiceName: string })
       pointerEvents="box-none"
     >
       <View className="w-full max-w-[520px] rounded-card" style={{ boxShadow: SHADOWS.floating }}>
-        <HeroCard className="flex-row items-center gap-3 border border-hero-gold py-3 pe-3 ps-4">
+        <HeroCard className="flex-row items-center gap-3 border border-border py-3 pe-3 ps-4">
           <Icon name="mc:mosque" size={28} color="heroGold" />
           <View className="flex-1">
             <Text weight="semibold" color="onHero" maxScale={MAX_TEXT_SCALE}>

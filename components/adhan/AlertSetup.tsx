@@ -62,9 +62,9 @@ export function AlertSetup(): ReactNode {
     <View className="gap-4">
       <Section>
         <FeatureRow
-          icon="volume-2"
-          title={t('adhan.setup.adhanTitle')}
-          message={t('adhan.setup.adhanMessage')}
+          icon="wifi-off"
+          title={t('adhan.setup.offlineTitle')}
+          message={t('adhan.setup.offlineMessage')}
         />
         <FeatureRow
           icon="sliders"

@@ -74,8 +74,7 @@ export const prayer: ArabicTranslation<typeof english> = {
     title: 'الموقع',
     useGps: 'استخدام موقعي',
     locating: 'جارٍ تحديد موقعك',
-    explanation:
-      'سيطلب هاتفك الإذن بمعرفة موقعك. يُقرأ مرة واحدة لحساب المواقيت واتجاه القبلة، ويبقى على هذا الهاتف.',
+    explanation: 'سيطلب هاتفك الإذن بمعرفة موقعك، ولا يُستخدم إلا لحساب المواقيت واتجاه القبلة.',
     searchLabel: 'ابحث عن مدينة',
     noMatches: {
       title: 'لم نجد هذه المدينة',

@@ -64,8 +64,7 @@ export const prayer = {
     title: 'Location',
     useGps: 'Use my location',
     locating: 'Finding your location',
-    explanation:
-      'Your phone will ask to share its location. It is read once, used for prayer times and the Qibla, and stays on this phone.',
+    explanation: 'Your phone will ask to share its location. It is used only for prayer times and the Qibla.',
     searchLabel: 'Search for a city',
     noMatches: {
       title: 'No city found',

@@ -20,7 +20,7 @@ export const FAKE_VOICES = [
   createVoice('second', 'Second voice', false, 6),
 ];
 
-export class FakeScheduler implements Scheduler {
+class FakeScheduler implements Scheduler {
   platform: AlarmPlatform = 'android';
   permissionStatus: PermissionStatus = 'granted';
   /** What the user answers to the system's prompt. */
@@ -102,7 +102,7 @@ export class FakeScheduler implements Scheduler {
   }
 }
 
-export class FakeLocator implements Locator {
+class FakeLocator implements Locator {
   permissionAnswer: PermissionStatus = 'granted';
   isEnabled = true;
   /** Null never gives a fix. The default is in Manchester. */

@@ -3,11 +3,12 @@ import type { Translate } from '@/locales/getTranslate';
 import { createAlarmTexts } from './createAlarmTexts';
 import { PendingAlarms } from './PendingAlarms';
 import { createTestAlarm } from '../../domain/adhan/createAlarms';
-import { planAlarms, type PlanInput } from '../../domain/adhan/planAlarms';
+import { listAdhanTimes, planAlarms, type PlanInput } from '../../domain/adhan/planAlarms';
 import type { Voice } from '../../domain/adhan/voices';
 import { findNextPrayer } from '../../domain/prayer/prayerEvents';
 import type { Prayer, PrayerSettings } from '../../domain/prayer/prayerSettings';
 import type { Language, Preferences } from '../../domain/preferences/preferences';
+import type { Instant } from '../../domain/time/civilDate';
 import type { Clock, PermissionStatus } from '../ports/core';
 import type { ScheduleResult, Scheduler } from '../ports/prayer';
 import { Store, type ReadonlyStore } from '../Store';
@@ -33,6 +34,8 @@ interface AlarmStatus {
 /** Keeps the phone's prayer alarms and adhkar reminders in step with the stored settings. */
 export class AlarmSync {
   readonly status = new Store<AlarmStatus>({ permissionStatus: undefined, hasFailed: false });
+  /** When the planned adhans start. Recitation pauses at these times, also with the screen off. */
+  readonly adhanTimes = new Store<Instant[]>([]);
   private readonly pendingAlarms: PendingAlarms;
   private lastRun = Promise.resolve();
 
@@ -81,10 +84,15 @@ export class AlarmSync {
     const { scheduler, repositories } = this.dependencies;
     const permissionStatus = await scheduler.getPermissionStatus();
     this.updateStatus({ permissionStatus });
-    if (permissionStatus !== 'granted') return scheduler.cancelAll();
+    if (permissionStatus !== 'granted') {
+      this.adhanTimes.setState([]);
+      return scheduler.cancelAll();
+    }
 
     const settings = await repositories.prayerSettings.getSettings();
-    return this.pendingAlarms.applyPlan(planAlarms(this.createPlanInput(settings)));
+    const plan = planAlarms(this.createPlanInput(settings));
+    this.adhanTimes.setState(listAdhanTimes(plan));
+    return this.pendingAlarms.applyPlan(plan);
   }
 
   private createPlanInput(settings: PrayerSettings | null): PlanInput {

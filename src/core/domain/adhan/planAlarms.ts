@@ -60,3 +60,9 @@ export function planAlarms(input: PlanInput): Alarm[] {
   }
   return alarms;
 }
+
+export function listAdhanTimes(plan: Alarm[]): Instant[] {
+  return plan.flatMap(({ kind, sound, trigger }) =>
+    kind === 'prayer' && sound.type === 'adhan' && trigger.type === 'instant' ? trigger.time : [],
+  );
+}

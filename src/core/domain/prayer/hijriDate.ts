@@ -4,7 +4,7 @@ import { addDays, splitCivilDate, type CivilDate } from '../time/civilDate';
 
 const TABLE_RANGE = { first: '1924-08-01', last: '2077-11-16' };
 
-export const HIJRI_MONTHS = [
+const HIJRI_MONTHS = [
   'muharram',
   'safar',
   'rabiI',
@@ -19,7 +19,7 @@ export const HIJRI_MONTHS = [
   'dhulHijjah',
 ] as const;
 
-export interface HijriDate {
+interface HijriDate {
   year: number;
   month: (typeof HIJRI_MONTHS)[number];
   day: number;

@@ -84,6 +84,13 @@ it('does not cancel an alarm that is due but not yet delivered', async () => {
   expect(await scheduler.getScheduledIds()).toContain(DHUHR.id);
 });
 
+it('publishes the start of each adhan, without segments, beeps or silent alerts', async () => {
+  const alertMode = { fajr: 'beep', dhuhr: 'adhan', asr: 'silent', maghrib: 'beep', isha: 'beep' } as const;
+  const { alarmSync } = await createFixture({ ...LONDON, alertMode }, 'ios');
+  await alarmSync.rescheduleAlarms();
+  expect(alarmSync.adhanTimes.getState()).toEqual([DHUHR.time, ...Array(6).fill(expect.any(Number))]);
+});
+
 it('does not cancel a test alarm', async () => {
   const { alarmSync, scheduler } = await createFixture();
   await alarmSync.scheduleTestAlarm(LONDON, 'fajr');

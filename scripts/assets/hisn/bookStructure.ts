@@ -2,7 +2,7 @@ import { DAILY_CHAPTER, type SectionKey } from '@/src/core/domain/adhkar/hisn';
 
 import type { SourceCategory } from './readSource';
 
-export interface SectionSource {
+interface SectionSource {
   categoryIndex: number;
   itemIndexes: number[];
 }

@@ -11,13 +11,13 @@ export interface SearchableDhikr {
   searchText: string;
 }
 
-export interface ExcerptWord {
+interface ExcerptWord {
   text: string;
   typeface: TextSegment['typeface'];
   isMatch: boolean;
 }
 
-export interface Excerpt {
+interface Excerpt {
   words: ExcerptWord[];
   isStartCut: boolean;
   isEndCut: boolean;

@@ -1,7 +1,13 @@
-module.exports = (api) => {
+const PHONE_SOURCE = ['./app', './components', './hooks', './providers', './src', './widgets'];
+
+function createPresets(options) {
+  return [['babel-preset-expo', { jsxImportSource: 'nativewind', ...options }], 'nativewind/babel'];
+}
+
+module.exports = (api) => ({
+  presets: createPresets(),
   // Jest has no inline requires. Lazy imports give tests the module evaluation order of the phone.
-  const lazyImports = api.env('test') ? (specifier) => specifier.startsWith('@/') : undefined;
-  return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind', lazyImports }], 'nativewind/babel'],
-  };
-};
+  overrides: api.env('test')
+    ? [{ test: PHONE_SOURCE, presets: createPresets({ lazyImports: () => true }) }]
+    : [],
+});

@@ -49,6 +49,8 @@ function restrictImports(files, patterns) {
   };
 }
 
+const BROWSER_GLOBALS = ['window', 'document', 'localStorage', 'Temporal'];
+
 const MISSING_IN_HERMES = [
   ...[
     'PluralRules',
@@ -120,7 +122,7 @@ module.exports = defineConfig([
         ...MISSING_IN_HERMES,
         { property: 'startFileRecordingAsync', message: 'The app never records audio.' },
       ],
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Temporal'],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-restricted-syntax': [
         'error',
         {
@@ -137,6 +139,12 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // Only the media host and Google Drive are reached over the network.
+    files: PHONE_SOURCE,
+    ignores: ['src/core/infrastructure/{media,backup}/**'],
+    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS, 'fetch', 'XMLHttpRequest', 'WebSocket'] },
   },
   restrictImports(PHONE_SOURCE, [DEV_PATTERN]),
   restrictImports(

@@ -3,7 +3,9 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Preferences } from '@/src/core/domain/preferences/preferences';
-import type { PreviewApp } from '@/test/e2e/PreviewApp';
+import { expect, type PreviewApp } from '@/test/e2e/PreviewApp';
+
+import { listLayoutFaults } from './listLayoutFaults';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 const PHONE = { width: 390, height: 844 };
@@ -66,6 +68,9 @@ export async function captureScene(app: PreviewApp, name: string): Promise<void>
   for (const variant of VARIANTS) {
     await applyVariant(app, variant);
     shots.push(await takeShot(app));
+    expect
+      .soft(await listLayoutFaults(app.page), `${name} ${JSON.stringify(variant.preferences)}`)
+      .toEqual([]);
   }
   await applyVariant(app, VARIANTS[0]);
   writeContactSheet(name, shots);

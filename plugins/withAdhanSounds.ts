@@ -5,11 +5,15 @@ import {
   withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { cpSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 const SOUND_DIRECTORY = 'assets/generated/adhan';
+
+/** Only JavaScript names the recordings, so the resource shrinker would remove them. React Native owns `keep.xml`. */
+const KEEP_FILE_NAME = 'keep_adhan.xml';
+const KEEP_RULES = '<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@raw/adhan_*" />\n';
 
 const withAndroidRecordings: ConfigPlugin = (config) =>
   withDangerousMod(config, [
@@ -17,9 +21,9 @@ const withAndroidRecordings: ConfigPlugin = (config) =>
     async (modConfig) => {
       const { projectRoot } = modConfig.modRequest;
       const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
-      cpSync(path.join(projectRoot, SOUND_DIRECTORY, 'android'), path.join(resourceDirectory, 'raw'), {
-        recursive: true,
-      });
+      const rawDirectory = path.join(resourceDirectory, 'raw');
+      cpSync(path.join(projectRoot, SOUND_DIRECTORY, 'android'), rawDirectory, { recursive: true });
+      writeFileSync(path.join(rawDirectory, KEEP_FILE_NAME), KEEP_RULES);
       return modConfig;
     },
   ]);

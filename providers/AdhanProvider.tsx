@@ -29,7 +29,7 @@ const [AdhanContext, useAdhan] = createRequiredContext<Adhan>('AdhanProvider');
 export { useAdhan };
 
 /** Reschedules on launch, on foreground, at the location's midnight, and when an input of the plan changes. */
-function useRescheduling({ rescheduleAlarms }: AlarmSync): void {
+function useRescheduling(alarmSync: AlarmSync): void {
   const { data: settings, isPending } = useQuery(createPrayerSettingsQuery(useServices().repositories));
   const today = useToday(settings?.timezone);
   const language = usePreference('language');
@@ -37,10 +37,13 @@ function useRescheduling({ rescheduleAlarms }: AlarmSync): void {
   const eveningReminder = usePreference('eveningReminder');
 
   useEffect(() => {
-    if (!isPending) void rescheduleAlarms();
-  }, [rescheduleAlarms, isPending, settings, today, language, morningReminder, eveningReminder]);
+    if (isPending) return;
+    // iOS also mounts the app when it launches it for a background task or a finished download.
+    const isInBackground = AppState.currentState === 'background';
+    void (isInBackground ? alarmSync.rescheduleInBackground() : alarmSync.rescheduleAlarms());
+  }, [alarmSync, isPending, settings, today, language, morningReminder, eveningReminder]);
 
-  useEffect(() => subscribeToForeground(() => void rescheduleAlarms()), [rescheduleAlarms]);
+  useEffect(() => subscribeToForeground(() => void alarmSync.rescheduleAlarms()), [alarmSync]);
 }
 
 function useAlarmEvents({ alarmSync, player, playAdhan }: Adhan): void {
@@ -69,11 +72,19 @@ function useAlarmEvents({ alarmSync, player, playAdhan }: Adhan): void {
   }, [player]);
 }
 
-function useRecitationPauses({ adhanTimes }: AlarmSync): void {
+/** Keeps the adhan and recitation from sounding together. */
+function useRecitationExclusion({ alarmSync: { adhanTimes }, player }: Adhan): void {
   const recitationPlayer = usePlayer();
   useEffect(
     () => adhanTimes.subscribe(() => recitationPlayer.setAdhanTimes(adhanTimes.getState())),
     [adhanTimes, recitationPlayer],
+  );
+  useEffect(
+    () =>
+      recitationPlayer.store.subscribe(() => {
+        if (recitationPlayer.store.getState().status !== 'paused') player.stopAdhan();
+      }),
+    [player, recitationPlayer],
   );
 }
 
@@ -92,7 +103,7 @@ export function AdhanProvider({ children }: PropsWithChildren): ReactNode {
   );
   const adhan = useMemo(() => ({ alarmSync, player, playAdhan }), [alarmSync, player, playAdhan]);
 
-  useRecitationPauses(alarmSync);
+  useRecitationExclusion(adhan);
   useRescheduling(alarmSync);
   useAlarmEvents(adhan);
 

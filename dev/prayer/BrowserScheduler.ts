@@ -48,6 +48,9 @@ export class BrowserScheduler implements Scheduler {
     this.alarms.clear();
   }
 
+  /** The browser keeps no delivered notification. */
+  async dismissAlarmsBefore(): Promise<void> {}
+
   subscribeToDelivery(listener: (alarm: Alarm) => void): () => void {
     const timer = setInterval(() => this.takeDueAlarms().forEach(listener), POLL_INTERVAL_MS);
     return () => clearInterval(timer);

@@ -21,6 +21,7 @@ function assertSounds(project: NativeProject): void {
     listAdhanFiles(project, `${NativeProject.ANDROID_RESOURCES}/raw`),
     listSoundFileNames(manifest, 'android').sort(),
   );
+  assert.match(project.readFile(`${NativeProject.ANDROID_RESOURCES}/raw/keep_adhan.xml`), /@raw\/adhan_\*/);
   assert.deepEqual(listAdhanFiles(project, 'ios'), [...segmentNames].sort());
 
   const xcodeProject = project.readFile(NativeProject.XCODE_PROJECT);

@@ -27,6 +27,8 @@ class FakeScheduler implements Scheduler {
   permissionAnswer: PermissionStatus = 'granted';
   /** The number of pending alarms after each change. */
   readonly pendingCounts: number[] = [];
+  /** The alarms in the phone's notification list. */
+  deliveredAlarms: Alarm[] = [];
   private readonly alarms = new Map<string, Alarm>();
   private deliveryListener?: AlarmListener;
   private openingListener?: AlarmListener;
@@ -46,6 +48,7 @@ class FakeScheduler implements Scheduler {
   deliverAlarm(id: string) {
     const alarm = this.getAlarm(id);
     if (alarm.trigger.type === 'instant') this.alarms.delete(id);
+    this.deliveredAlarms.push(alarm);
     this.deliveryListener?.(alarm);
   }
 
@@ -87,6 +90,12 @@ class FakeScheduler implements Scheduler {
   async cancelAll() {
     this.alarms.clear();
     this.pendingCounts.push(0);
+  }
+
+  async dismissAlarmsBefore(time: number) {
+    this.deliveredAlarms = this.deliveredAlarms.filter(
+      ({ trigger }) => trigger.type !== 'instant' || trigger.time >= time,
+    );
   }
 
   subscribeToDelivery(listener: AlarmListener) {

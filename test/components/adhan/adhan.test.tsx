@@ -1,4 +1,5 @@
 import { act, cleanupAsync, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakeDevice, type FakeDevice } from '@/test/fakes/createFakeDevice';
 import { advanceTime, launchApp, pressControl, setAppState } from '@/test/support/launchApp';
@@ -53,6 +54,13 @@ describe('in the foreground', () => {
     expect(device.adhanAudio.current).toBeNull();
   });
 
+  it('stops the adhan when the user starts a recitation', async () => {
+    const { device } = await launchApp('/listen/first', { seed });
+    await deliverAlarm(device, DHUHR_ID);
+    await pressControl(/^Al-Fatihah/);
+    expect(device.adhanAudio.current).toBeNull();
+  });
+
   it('removes the Stop control when the adhan ends', async () => {
     const { device } = await launchApp('/prayer', { seed });
     await deliverAlarm(device, DHUHR_ID);
@@ -75,6 +83,15 @@ describe('rescheduling', () => {
     await act(() => services.preferences.update({ language: 'ar' }));
     await advanceTime();
     expect(device.scheduler.getAlarm(DHUHR_ID).body).toBe('حان وقت صلاة الظهر في لندن');
+  });
+
+  it('leaves a sounding adhan’s segments when iOS launches the app in the background', async () => {
+    const device = createFakeDevice();
+    device.scheduler.platform = 'ios';
+    await launchApp('/prayer', { device, seed });
+    device.clock.setTime('2027-01-10T12:09:10Z');
+    await launchApp('/prayer', { device, seed: async () => (AppState.currentState = 'background') });
+    expect(await device.scheduler.getScheduledIds()).toContain(`${DHUHR_ID}:2`);
   });
 
   it('adds a day at midnight', async () => {

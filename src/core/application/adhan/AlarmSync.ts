@@ -8,7 +8,7 @@ import type { Voice } from '../../domain/adhan/voices';
 import { findNextPrayer } from '../../domain/prayer/prayerEvents';
 import type { Prayer, PrayerSettings } from '../../domain/prayer/prayerSettings';
 import type { Language, Preferences } from '../../domain/preferences/preferences';
-import type { Instant } from '../../domain/time/civilDate';
+import { DAY_MS, type Instant } from '../../domain/time/civilDate';
 import type { Clock, PermissionStatus } from '../ports/core';
 import type { ScheduleResult, Scheduler } from '../ports/prayer';
 import { Store, type ReadonlyStore } from '../Store';
@@ -47,22 +47,13 @@ export class AlarmSync {
   }
 
   /** Runs after any earlier call has finished. It never rejects: `status` reports a failure. */
-  rescheduleAlarms = (): Promise<void> => {
-    this.lastRun = this.lastRun
-      .then(() => this.applyCurrentPlan())
-      .then(
-        () => this.updateStatus({ hasFailed: false }),
-        () => this.updateStatus({ hasFailed: true }),
-      );
-    return this.lastRun;
-  };
+  rescheduleAlarms = (): Promise<void> => this.enqueueRun(() => this.applyCurrentPlan());
 
   /** Does nothing while an adhan may be sounding, because rescheduling cancels its remaining iOS segments. */
-  async rescheduleInBackground(): Promise<void> {
-    const settings = await this.dependencies.repositories.prayerSettings.getSettings();
-    const now = this.dependencies.clock.getTime();
-    if (settings && findNextPrayer(settings, now - MAX_ADHAN_DURATION_MS).time <= now) return;
-    await this.rescheduleAlarms();
+  rescheduleInBackground(): Promise<void> {
+    return this.enqueueRun(async () => {
+      if (!(await this.isAdhanRecent())) await this.applyCurrentPlan();
+    });
   }
 
   requestPermission = async (): Promise<PermissionStatus> => {
@@ -80,8 +71,22 @@ export class AlarmSync {
     return this.dependencies.scheduler.scheduleAlarm(alarm);
   }
 
+  private enqueueRun(run: () => Promise<void>): Promise<void> {
+    this.lastRun = this.lastRun.then(run).then(
+      () => this.updateStatus({ hasFailed: false }),
+      () => this.updateStatus({ hasFailed: true }),
+    );
+    return this.lastRun;
+  }
+
+  private async isAdhanRecent(): Promise<boolean> {
+    const settings = await this.dependencies.repositories.prayerSettings.getSettings();
+    const now = this.dependencies.clock.getTime();
+    return settings !== null && findNextPrayer(settings, now - MAX_ADHAN_DURATION_MS).time <= now;
+  }
+
   private async applyCurrentPlan(): Promise<void> {
-    const { scheduler, repositories } = this.dependencies;
+    const { scheduler, repositories, clock } = this.dependencies;
     const permissionStatus = await scheduler.getPermissionStatus();
     this.updateStatus({ permissionStatus });
     if (permissionStatus !== 'granted') {
@@ -92,7 +97,9 @@ export class AlarmSync {
     const settings = await repositories.prayerSettings.getSettings();
     const plan = planAlarms(this.createPlanInput(settings));
     this.adhanTimes.setState(listAdhanTimes(plan));
-    return this.pendingAlarms.applyPlan(plan);
+    await this.pendingAlarms.applyPlan(plan);
+    // Android drops an app's new notifications, and their sound, once 50 are listed (fewer on some phones).
+    await scheduler.dismissAlarmsBefore(clock.getTime() - DAY_MS);
   }
 
   private createPlanInput(settings: PrayerSettings | null): PlanInput {

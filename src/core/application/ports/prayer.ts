@@ -1,6 +1,7 @@
 import type { PermissionStatus } from './core';
 import type { Alarm, AlarmPlatform } from '../../domain/adhan/alarm';
 import type { Voice } from '../../domain/adhan/voices';
+import type { Instant } from '../../domain/time/civilDate';
 
 export type ScheduleResult = 'scheduled' | 'denied';
 
@@ -14,6 +15,8 @@ export interface Scheduler {
   scheduleAlarm(alarm: Alarm): Promise<ScheduleResult>;
   cancelAlarm(id: string): Promise<void>;
   cancelAll(): Promise<void>;
+  /** Removes from the notification list the delivered one-off alarms that were due before `time`. */
+  dismissAlarmsBefore(time: Instant): Promise<void>;
   /**
    * Reports alarms that fire while the app is in the foreground. The system neither shows nor sounds those
    * with an adhan, which the listener plays instead.

@@ -30,10 +30,14 @@ const MODES: Record<AudioUse, AudioMode> = {
 };
 
 const activeUses = new Set<AudioUse>();
+let latestModeChange = Promise.resolve();
 
-function applyAudioMode(): Promise<void> {
+async function applyAudioMode(): Promise<void> {
   const use = AUDIO_USES.find((candidate) => activeUses.has(candidate));
-  return setAudioModeAsync(use ? MODES[use] : MIXING_MODE);
+  latestModeChange = setAudioModeAsync(use ? MODES[use] : MIXING_MODE);
+  await latestModeChange;
+  // A use that gives way, as the microphone does to the adhan, changes the mode again in the meantime.
+  await latestModeChange;
 }
 
 /** The app has one audio mode, which follows the active use with the highest priority. */

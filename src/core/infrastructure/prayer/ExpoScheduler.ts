@@ -9,9 +9,11 @@ import {
   cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -28,6 +30,7 @@ import {
 import type { PermissionStatus } from '../../application/ports/core';
 import type { ScheduleResult, Scheduler } from '../../application/ports/prayer';
 import { alarmSchema, type Alarm, type AlarmPlatform } from '../../domain/adhan/alarm';
+import type { Instant } from '../../domain/time/civilDate';
 import { getPermissionStatus } from '../device/getPermissionStatus';
 
 /** From Android 13, `granted` stays true when the user turns the app's notifications off as a whole. */
@@ -113,6 +116,15 @@ export class ExpoScheduler implements Scheduler {
 
   cancelAll(): Promise<void> {
     return cancelAllScheduledNotificationsAsync();
+  }
+
+  async dismissAlarmsBefore(time: Instant): Promise<void> {
+    for (const notification of await getPresentedNotificationsAsync()) {
+      const alarm = readAlarm(notification);
+      if (alarm?.trigger.type === 'instant' && alarm.trigger.time < time) {
+        await dismissNotificationAsync(alarm.id);
+      }
+    }
   }
 
   subscribeToDelivery(listener: (alarm: Alarm) => void): () => void {

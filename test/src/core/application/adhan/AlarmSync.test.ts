@@ -130,6 +130,16 @@ it('extends the alarms from the background task', async () => {
   expect(await scheduler.getScheduledIds()).toContain('prayer:2027-01-21:isha');
 });
 
+it('dismisses delivered alarms after a day, so that they never fill Android’s notification list', async () => {
+  const { alarmSync, scheduler, clock, startProcess } = await createFixture();
+  await alarmSync.rescheduleAlarms();
+  scheduler.deliverAlarm(DHUHR.id);
+  scheduler.deliverAlarm('prayer:2027-01-10:isha');
+  clock.setTime('2027-01-11T13:00:00Z');
+  await startProcess().rescheduleInBackground();
+  expect(scheduler.deliveredAlarms.map(({ id }) => id)).toEqual(['prayer:2027-01-10:isha']);
+});
+
 it('leaves nothing queued once notifications are blocked', async () => {
   const { alarmSync, scheduler } = await createFixture();
   await alarmSync.rescheduleAlarms();

@@ -21,7 +21,9 @@ jest.mock('expo-notifications', () => ({
   AndroidNotificationVisibility: { PUBLIC: 1 },
   SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
   addNotificationReceivedListener: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -97,6 +99,17 @@ it.each([
   scheduler.subscribeToDelivery(jest.fn());
   const [handler] = library.setNotificationHandler.mock.calls[0];
   expect(await handler?.handleNotification(notification)).toMatchObject({ shouldPlaySound });
+});
+
+it.each([
+  [1_800_000_000_000, []],
+  [1_800_000_000_001, [['prayer:2027-01-10:asr']]],
+])('dismisses only the alarms that were due before %d', async (time, expectedCalls) => {
+  const { notification } = await scheduleAlarm(createAlarm('asr', 'adhan'));
+  const playerNotification = { request: { content: {} } } as Notifications.Notification;
+  library.getPresentedNotificationsAsync.mockResolvedValue([playerNotification, notification]);
+  await scheduler.dismissAlarmsBefore(time);
+  expect(library.dismissNotificationAsync.mock.calls).toEqual(expectedCalls);
 });
 
 it('delivers the alarm that was scheduled', async () => {

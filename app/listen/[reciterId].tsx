@@ -7,7 +7,7 @@ import { RecordingList } from '@/components/listen/RecordingList';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { StackHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
-import { useCatalogue } from '@/hooks/downloads/useCatalogue';
+import { useReciters } from '@/hooks/downloads/useCatalogue';
 import { useRouteParameters } from '@/hooks/useRouteParameters';
 import { useLocale } from '@/providers/LanguageProvider';
 import { reciterIdSchema } from '@/src/core/domain/media/catalogue';
@@ -17,22 +17,22 @@ const parametersSchema = z.object({ reciterId: reciterIdSchema });
 export default function ReciterScreen(): ReactNode {
   const { t, language } = useLocale();
   const parameters = useRouteParameters(parametersSchema);
-  const catalogue = useCatalogue();
+  const recitersQuery = useReciters();
   if (!parameters) return <NotFoundScreen />;
 
-  const reciter = catalogue.data?.reciters.find(({ id }) => id === parameters.reciterId);
+  const reciter = recitersQuery.data?.find(({ id }) => id === parameters.reciterId);
   return (
     <Screen>
       <StackHeader
         title={reciter?.name[language] ?? t('listen.title')}
         subtitle={reciter && t(`listen.styles.${reciter.style}`)}
       />
-      <MediaQueryView query={catalogue}>
+      <MediaQueryView query={recitersQuery}>
         {() =>
           reciter ? (
             <RecordingList key={reciter.id} reciter={reciter} />
           ) : (
-            <MediaIssueState issue="missing" onRetry={catalogue.refetch} />
+            <MediaIssueState issue="missing" onRetry={recitersQuery.refetch} />
           )
         }
       </MediaQueryView>

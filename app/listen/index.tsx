@@ -7,12 +7,12 @@ import { ReciterList } from '@/components/listen/ReciterList';
 import { StackHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useCatalogue } from '@/hooks/downloads/useCatalogue';
+import { useReciters } from '@/hooks/downloads/useCatalogue';
 import { useLocale } from '@/providers/LanguageProvider';
 
 export default function ListenScreen(): ReactNode {
   const { t } = useLocale();
-  const catalogue = useCatalogue();
+  const recitersQuery = useReciters();
   return (
     <Screen>
       <StackHeader
@@ -25,8 +25,8 @@ export default function ListenScreen(): ReactNode {
           />
         }
       />
-      <MediaQueryView query={catalogue}>
-        {({ reciters }) => <ReciterList reciters={reciters} onRefresh={catalogue.refetch} />}
+      <MediaQueryView query={recitersQuery}>
+        {(reciters) => <ReciterList reciters={reciters} onRefresh={recitersQuery.refetch} />}
       </MediaQueryView>
       <AudioBar hasBottomInset />
     </Screen>

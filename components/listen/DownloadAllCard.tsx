@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useDownloadActions } from '@/hooks/downloads/useDownloadActions';
 import { useDownloads, useIsWaitingForWifi } from '@/hooks/downloads/useDownloads';
 import { useLocale } from '@/providers/LanguageProvider';
-import type { Reciter, Recording } from '@/src/core/domain/media/catalogue';
+import type { ReciterIdentity, Recording } from '@/src/core/domain/media/catalogue';
 import {
   createRecordingRequest,
   getDownloadId,
@@ -27,7 +27,7 @@ export function DownloadAllCard({
   reciter,
   recordings,
 }: {
-  reciter: Reciter;
+  reciter: ReciterIdentity;
   recordings: Recording[];
 }): ReactNode {
   const { t, formatter, language } = useLocale();

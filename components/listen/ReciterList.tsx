@@ -12,14 +12,14 @@ import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { usePlayerState } from '@/hooks/listen/usePlayerState';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLocale } from '@/providers/LanguageProvider';
-import type { Reciter } from '@/src/core/domain/media/catalogue';
 import { summarizeByReciter } from '@/src/core/domain/media/download';
+import type { ListedReciter } from '@/src/core/domain/media/listReciters';
 import { filterReciters } from '@/src/core/domain/media/search';
 
 import { ContinueListeningCard } from './ContinueListeningCard';
 import { ListSearch, NoMatches, OfflineNotice } from './listParts';
 
-function ReciterRow({ reciter, doneCount }: { reciter: Reciter; doneCount: number }): ReactNode {
+function ReciterRow({ reciter, doneCount }: { reciter: ListedReciter; doneCount: number }): ReactNode {
   const { t, formatter, language } = useLocale();
   const isLargeText = useLargeText();
   const isCurrent = usePlayerState('track')?.reciter.id === reciter.id;
@@ -38,7 +38,13 @@ function ReciterRow({ reciter, doneCount }: { reciter: Reciter; doneCount: numbe
   );
 }
 
-export function ReciterList({ reciters, onRefresh }: { reciters: Reciter[]; onRefresh(): void }): ReactNode {
+export function ReciterList({
+  reciters,
+  onRefresh,
+}: {
+  reciters: ListedReciter[];
+  onRefresh(): void;
+}): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const hasTrack = usePlayerState('track') !== null;

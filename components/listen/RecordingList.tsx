@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { useRecordings } from '@/hooks/downloads/useCatalogue';
 import { useLocale } from '@/providers/LanguageProvider';
-import type { Reciter } from '@/src/core/domain/media/catalogue';
+import type { ListedReciter } from '@/src/core/domain/media/listReciters';
 import { filterRecordings } from '@/src/core/domain/media/search';
 
 import { DownloadAllCard } from './DownloadAllCard';
@@ -12,7 +12,7 @@ import { ListSearch, NoMatches, OfflineNotice } from './listParts';
 import { MediaQueryView } from './MediaQueryView';
 import { RecordingRow } from './RecordingRow';
 
-export function RecordingList({ reciter }: { reciter: Reciter }): ReactNode {
+export function RecordingList({ reciter }: { reciter: ListedReciter }): ReactNode {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   return (

@@ -10,12 +10,18 @@ import { useFeedback } from '@/providers/FeedbackProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import { usePlayer } from '@/providers/PlayerProvider';
 import { useStore } from '@/providers/useStore';
-import type { Reciter, Recording } from '@/src/core/domain/media/catalogue';
+import type { ReciterIdentity, Recording } from '@/src/core/domain/media/catalogue';
 import { createRecordingRequest, getRecordingDownloadId } from '@/src/core/domain/media/download';
 
 import { RecordingDownloadButtons } from './RecordingDownloadButtons';
 
-export function RecordingRow({ reciter, recording }: { reciter: Reciter; recording: Recording }): ReactNode {
+export function RecordingRow({
+  reciter,
+  recording,
+}: {
+  reciter: ReciterIdentity;
+  recording: Recording;
+}): ReactNode {
   const { surah, durationMs, sizeBytes } = recording;
   const { t, formatter } = useLocale();
   const { showToast } = useFeedback();

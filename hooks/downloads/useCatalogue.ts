@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useMedia } from '@/providers/DownloadProvider';
 import { getMediaIssue, type MediaIssue } from '@/src/core/application/media/MediaError';
-import type { Catalogue, Reciter, Recording } from '@/src/core/domain/media/catalogue';
+import type { Catalogue, Recording } from '@/src/core/domain/media/catalogue';
+import { listReciters, type ListedReciter } from '@/src/core/domain/media/listReciters';
 import { HOUR_MS } from '@/src/core/domain/time/civilDate';
 
-import { useIsOffline } from './useDownloads';
+import { useDownloads, useIsOffline } from './useDownloads';
 
 /** While loading, `data` is undefined and `issue` is null. */
 export interface MediaQuery<Data> {
@@ -39,11 +40,17 @@ export function useCatalogue({ canFetch = true } = {}): MediaQuery<Catalogue> {
   };
 }
 
-export function useRecordings({ id, manifest }: Reciter): MediaQuery<Recording[]> {
+export function useReciters(): MediaQuery<ListedReciter[]> {
+  const query = useCatalogue();
+  const downloads = useDownloads();
+  return { ...query, data: query.data && listReciters(query.data.reciters, downloads.values()) };
+}
+
+export function useRecordings({ id, manifest, surahCount }: ListedReciter): MediaQuery<Recording[]> {
   const { catalogue } = useMedia();
   const isOffline = useIsOffline();
   const query = useQuery({
-    queryKey: ['recordings', id, manifest.md5, isOffline],
+    queryKey: ['recordings', id, manifest?.md5, surahCount, isOffline],
     queryFn: () => catalogue.loadRecordings(id),
     placeholderData: (previous) => previous,
     // The client already returns one array for one manifest, and it holds thousands of timings.

@@ -18,7 +18,13 @@ export const listen: ArabicTranslation<typeof english> = {
   surahCount_many: '{{count}} سورة',
   surahCount_other: '{{count}} سورة',
   downloadedCount: 'نُزِّل {{doneCount}} من {{totalCount}}',
-  styles: { murattal: 'مرتّل', mujawwad: 'مجوّد', muallim: 'المصحف المعلّم', test: 'صوت تجريبي' },
+  styles: {
+    murattal: 'مرتّل',
+    mujawwad: 'مجوّد',
+    muallim: 'المصحف المعلّم',
+    test: 'صوت تجريبي',
+    withdrawn: 'لم يعد متاحًا للتنزيل',
+  },
   empty: { title: 'لا يوجد قرّاء بعد', message: 'لم تُنشر أي تلاوات. عُد لاحقًا.' },
   catalogueIssue: {
     offline: { title: 'أنت غير متصل', message: 'اتصل لعرض التلاوات، ونزّلها للاستماع دون اتصال.' },

@@ -11,7 +11,13 @@ export const listen = {
   surahCount_one: '{{count}} surah',
   surahCount_other: '{{count}} surahs',
   downloadedCount: '{{doneCount}} of {{totalCount}} downloaded',
-  styles: { murattal: 'Murattal', mujawwad: 'Mujawwad', muallim: 'Teaching', test: 'Test audio' },
+  styles: {
+    murattal: 'Murattal',
+    mujawwad: 'Mujawwad',
+    muallim: 'Teaching',
+    test: 'Test audio',
+    withdrawn: 'No longer offered',
+  },
   empty: {
     title: 'No reciters yet',
     message: 'No recordings have been published. Please check again later.',

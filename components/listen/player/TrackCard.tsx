@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { OptionRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCatalogue } from '@/hooks/downloads/useCatalogue';
+import { useReciters } from '@/hooks/downloads/useCatalogue';
 import { usePlayerState } from '@/hooks/listen/usePlayerState';
 import { useLocale } from '@/providers/LanguageProvider';
 import { usePlayer } from '@/providers/PlayerProvider';
@@ -21,8 +21,8 @@ function ReciterOptions({ currentId, onDone }: { currentId: string; onDone(): vo
   const { t, language } = useLocale();
   const player = usePlayer();
   return (
-    <MediaQueryView query={useCatalogue()}>
-      {({ reciters }) =>
+    <MediaQueryView query={useReciters()}>
+      {(reciters) =>
         reciters.map((reciter) => (
           <OptionRow
             key={reciter.id}

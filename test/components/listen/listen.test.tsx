@@ -79,6 +79,17 @@ describe('downloads', () => {
     expect(screen.getByLabelText('Al-Baqarah, Download to listen offline')).toBeOnTheScreen();
   });
 
+  it('lists and plays the downloads of a reciter that has left the catalogue', async () => {
+    await launchApp('/listen/first', { device });
+    await pressControl('Download Al-Fatihah');
+    device.mediaHost.catalogue.reciters = [];
+    await launchApp('/listen', { device });
+    await pressControl(/^First reciter, No longer offered/);
+    await pressControl(/^Al-Fatihah, .*Downloaded/);
+    expect(device.recitationAudio.uri).toBe('file:///downloads/audio.first.1.mp3');
+    expect(screen.queryByLabelText(/Al-Baqarah/)).toBeNull();
+  });
+
   it('shows the size and waits for consent over cellular', async () => {
     device.network.setConnectionType('cellular');
     await launchApp('/listen/first', { device });

@@ -53,10 +53,13 @@ export class CatalogueClient {
     return (await this.readCachedCatalogue()) ?? this.fetchCatalogue();
   }
 
-  /** Fetches the manifest only when the catalogue names a digest other than the cached one. */
+  /**
+   * Fetches the manifest only when the catalogue names a digest other than the cached one. A reciter that has
+   * left the catalogue keeps its downloaded recordings.
+   */
   async loadRecordings(reciterId: string): Promise<Recording[]> {
     const reciter = (await this.loadCatalogue()).reciters.find(({ id }) => id === reciterId);
-    if (!reciter) throw new MediaError('missing');
+    if (!reciter) return this.readDownloadedRecordings(reciterId);
 
     const key = `manifest.${reciterId}`;
     let manifest =
@@ -72,6 +75,18 @@ export class CatalogueClient {
     }
     this.manifests.set(key, manifest);
     return manifest.recordings;
+  }
+
+  private async readDownloadedRecordings(reciterId: string): Promise<Recording[]> {
+    const downloads = (await this.records.listDownloads()).filter(
+      ({ state, target }) =>
+        state === 'done' && target.kind === 'recording' && target.reciter.id === reciterId,
+    );
+    if (downloads.length === 0) throw new MediaError('missing');
+    const recordings = await Promise.all(downloads.map(({ id }) => this.records.findRecording(id)));
+    return recordings
+      .filter((recording) => recording !== null)
+      .sort((first, second) => first.surah - second.surah);
   }
 
   private getCatalogueUrl(): string {

@@ -220,7 +220,8 @@ export class DownloadManager {
     this.updateDownloads([id], { state: 'done' });
     if (target.kind !== 'model') return;
     const replaced = this.listDownloads().filter((entry) => entry.target.kind === 'model' && entry.id !== id);
-    await this.deleteDownloads(replaced.map((entry) => entry.id));
+    // A failure to delete the old model must not fail the new one.
+    await this.deleteDownloads(replaced.map((entry) => entry.id)).catch(() => undefined);
   }
 
   private async failDownload(download: Download, failure: DownloadFailure): Promise<void> {

@@ -1,4 +1,5 @@
-import type { Reciter, Recording } from './catalogue';
+import type { Recording } from './catalogue';
+import type { ListedReciter } from './listReciters';
 import { findSurahs } from '../quran/findSurahs';
 import { normalizeText, parseInteger } from '../text/normalizeText';
 
@@ -7,7 +8,7 @@ function createNameKey(name: string): string {
   return normalizeText(name).replaceAll(' ', '');
 }
 
-export function filterReciters(reciters: Reciter[], query: string): Reciter[] {
+export function filterReciters(reciters: ListedReciter[], query: string): ListedReciter[] {
   const queryKey = createNameKey(query);
   if (queryKey === '') return reciters;
   return reciters.filter(({ name }) =>

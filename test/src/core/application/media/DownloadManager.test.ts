@@ -149,6 +149,18 @@ describe('a successful download', () => {
     await waitUntil(() => !manager.getDownload(oldId));
     expect(files.listNames()).toEqual([`${newId}.bin`]);
   });
+
+  it('keeps the new model when the old one cannot be deleted', async () => {
+    const oldModel: DownloadRequest = { target: { kind: 'model', file: requests[0].target.file } };
+    const [oldId, newId] = [oldModel, modelRequest].map(({ target }) => getDownloadId(target));
+    await manager.enqueue([oldModel], WIFI_ONLY);
+    await waitForState('done', oldId);
+
+    jest.spyOn(files, 'deleteFile').mockRejectedValue(new Error('EBUSY'));
+    await manager.enqueue([modelRequest], WIFI_ONLY);
+    await waitUntil(() => !manager.getDownload(oldId) && !(newId in manager.receivedBytes.getState()));
+    expect(manager.getDownload(newId)?.state).toBe('done');
+  });
 });
 
 describe('a failed download', () => {

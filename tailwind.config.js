@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { PALETTES, getColorClassName } = require('./constants/theme');
 
 const colorClassNames = Object.keys(PALETTES.light).map(getColorClassName);
@@ -5,7 +7,8 @@ const colorClassNames = Object.keys(PALETTES.light).map(getColorClassName);
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   darkMode: 'class',
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
+  // Absolute, because the dev project root shares this file.
+  content: ['app/**/*.tsx', 'components/**/*.{ts,tsx}'].map((pattern) => path.join(__dirname, pattern)),
   presets: [require('nativewind/preset')],
   theme: {
     // AppearanceScope sets these variables, so no class needs a dark variant.

@@ -1,3 +1,6 @@
+import Feather from '@expo/vector-icons/Feather';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
 export type FontWeight = 'regular' | 'medium' | 'semibold' | 'bold';
 
 export const INTERFACE_FONTS: Record<'en' | 'ar', Record<FontWeight, string>> = {
@@ -15,7 +18,7 @@ export const HAFS_FONT = 'UthmanicHafs';
 export const SURAH_NAME_FONT = 'SurahNames';
 
 /** Fonts that load before the first screen. Page fonts load on demand. */
-export const STARTUP_FONT_ASSETS: Record<string, number> = {
+export const STARTUP_FONT_ASSETS: Record<string, number | string> = {
   [INTERFACE_FONTS.en.regular]: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
   [INTERFACE_FONTS.en.medium]: require('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf'),
   [INTERFACE_FONTS.en.semibold]: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
@@ -31,4 +34,7 @@ export const STARTUP_FONT_ASSETS: Record<string, number> = {
   [DHIKR_FONT]: require('@expo-google-fonts/amiri/400Regular/Amiri_400Regular.ttf'),
   [HAFS_FONT]: require('@/assets/generated/fonts/hafs.ttf'),
   [SURAH_NAME_FONT]: require('@/assets/generated/fonts/surah-names.ttf'),
+  // An icon has no size until its font has loaded.
+  ...Feather.font,
+  ...MaterialCommunityIcons.font,
 };

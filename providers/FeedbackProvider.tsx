@@ -22,6 +22,8 @@ export interface Confirmation {
 /** Toasts and confirmations. `ToastHost` and `ConfirmationHost` draw them. */
 class Feedback {
   readonly toasts = new Store<(Toast & { id: number })[]>([]);
+  /** A notice that stays until its owner clears it. It positions itself, and is drawn with the toasts. */
+  readonly pinnedNotice = new Store<ReactNode>(null);
   /** Mounted toast hosts in stacking order. Only the last one draws, so a sheet never hides a toast. */
   readonly toastHostIds = new Store<string[]>([]);
   readonly confirmation = new Store<(Confirmation & { resolve(isConfirmed: boolean): void }) | null>(null);

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -112,10 +113,18 @@ function SheetPanel({
 
 /** The app's one sheet. Its children mount each time it opens, so their state starts fresh. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
-  const { isMounted, progress } = usePresence(props.isOpen, SPRINGS.sheet);
+  const { isOpen, onClose } = props;
+  const { isMounted, progress } = usePresence(isOpen, SPRINGS.sheet);
+  const navigation = use(NavigationContext);
+
+  // The sheet lies above every screen, so it would cover the one that a link or notification opens.
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', () => onClose());
+  }, [navigation, isOpen, onClose]);
+
   if (!isMounted) return null;
   return (
-    <Overlay isOpen={props.isOpen} progress={progress} onClose={props.onClose}>
+    <Overlay isOpen={isOpen} progress={progress} onClose={onClose}>
       <SheetPanel {...props} progress={progress} />
     </Overlay>
   );

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -16,18 +16,27 @@ interface OverlayProps {
   onClose(): void;
 }
 
+/** Covers the screen. On iOS a field behind it would keep the keyboard, so it dismisses that too. */
+function Scrim({ progress }: Pick<OverlayProps, 'progress'>): ReactNode {
+  const { colors } = useTheme();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]} />;
+}
+
 /** The window and scrim behind a sheet or dialog. */
 export function Overlay({ isOpen, progress, onClose, children }: PropsWithChildren<OverlayProps>): ReactNode {
-  const { colors } = useTheme();
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-
   const content = (
-    // Ignoring touches while closing stops a double tap from running an action twice.
-    <GestureHandlerRootView style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <AppearanceScope>
-        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]} />
+        <Scrim progress={progress} />
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View className="flex-1" onAccessibilityEscape={onClose}>
+          <View
+            className="flex-1"
+            // While closing, this view absorbs the second tap of a double tap. Android's gesture root cannot.
+            pointerEvents={isOpen ? 'auto' : 'box-only'}
+            onAccessibilityEscape={onClose}
+          >
             <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
             {children}
           </View>

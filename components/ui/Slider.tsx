@@ -1,8 +1,9 @@
 import NativeSlider, { type SliderProps as NativeSliderProps } from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useLocale } from '@/providers/LanguageProvider';
+import { useServices } from '@/providers/ServicesProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
 interface SliderProps extends Omit<NativeSliderProps, 'style' | 'inverted' | 'ref'> {
@@ -14,11 +15,14 @@ interface SliderProps extends Omit<NativeSliderProps, 'style' | 'inverted' | 're
 export function Slider({ direction, ...props }: SliderProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
+  const { deviceLanguageCode } = useServices();
   const trackDirection = direction ?? locale.direction;
+  // UIKit mirrors its slider on an Arabic iPhone, whatever the direction of the surrounding views.
+  const nativeDirection = Platform.OS === 'ios' && deviceLanguageCode === 'ar' ? 'rtl' : 'ltr';
   return (
     <View style={{ direction: 'ltr' }}>
       <NativeSlider
-        inverted={trackDirection === 'rtl'}
+        inverted={trackDirection !== nativeDirection}
         testID={`slider-${trackDirection}`}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.track}

@@ -22,7 +22,8 @@ export interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-const LINE_HEIGHT_RATIOS: Record<Typeface, number> = { en: 1.32, ar: 1.55, quran: 1.95, dhikr: 2 };
+// A phone clips ink at the top of the first line and the bottom of the last, so a line must hold its marks.
+const LINE_HEIGHT_RATIOS: Record<Typeface, number> = { en: 1.32, ar: 1.7, quran: 1.95, dhikr: 2.2 };
 
 // React Native resolves left and right against the text's layout direction.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };

@@ -14,19 +14,12 @@ const MAX_VISIBLE_COUNT = 3;
 /** Clears the tab bar and the reader's toolbar. */
 const BOTTOM_OFFSET = 66;
 
-export function ToastHost(): ReactNode {
-  const { toasts, toastHostIds, dismissToast } = useFeedback();
-  const hostId = useId();
+function ToastStack(): ReactNode {
+  const { toasts, dismissToast } = useFeedback();
   const insets = useSafeAreaInsets();
-  const isTopmost = useStore(toastHostIds, (ids) => ids.at(-1) === hostId);
   const activeToasts = useStore(toasts, (state) => state);
 
-  useEffect(() => {
-    toastHostIds.setState([...toastHostIds.getState(), hostId]);
-    return () => toastHostIds.setState(toastHostIds.getState().filter((id) => id !== hostId));
-  }, [hostId, toastHostIds]);
-
-  if (!isTopmost || activeToasts.length === 0) return null;
+  if (activeToasts.length === 0) return null;
   const bottom = insets.bottom + BOTTOM_OFFSET;
   return (
     <KeyboardStickyView
@@ -60,5 +53,26 @@ export function ToastHost(): ReactNode {
         </View>
       ))}
     </KeyboardStickyView>
+  );
+}
+
+/** Draws the toasts and the pinned notice while it belongs to the topmost window. */
+export function ToastHost(): ReactNode {
+  const { toastHostIds, pinnedNotice } = useFeedback();
+  const hostId = useId();
+  const isTopmost = useStore(toastHostIds, (ids) => ids.at(-1) === hostId);
+  const notice = useStore(pinnedNotice, (state) => state);
+
+  useEffect(() => {
+    toastHostIds.setState([...toastHostIds.getState(), hostId]);
+    return () => toastHostIds.setState(toastHostIds.getState().filter((id) => id !== hostId));
+  }, [hostId, toastHostIds]);
+
+  if (!isTopmost) return null;
+  return (
+    <>
+      {notice}
+      <ToastStack />
+    </>
   );
 }

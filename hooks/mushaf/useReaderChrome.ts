@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -7,6 +8,7 @@ const FOCUS_EXIT_VISIBLE_MS = 3000;
 
 interface ReaderChrome {
   isFocusMode: boolean;
+  isStatusBarHidden: boolean;
   /** The toolbars, or in focus mode the button that leaves it. */
   areControlsVisible: boolean;
   toggleControls(): void;
@@ -29,8 +31,10 @@ export function useReaderChrome(): ReaderChrome {
     setAreControlsVisible(true);
   }, []);
 
+  // A screen that opens above the reader gets the status bar and the back button back.
+  const isFullScreen = useIsFocused() && isFocusMode;
   useBackButton(
-    isFocusMode,
+    isFullScreen,
     useCallback(() => setFocusMode(false), [setFocusMode]),
   );
 
@@ -40,5 +44,12 @@ export function useReaderChrome(): ReaderChrome {
     return () => clearTimeout(timer);
   }, [isFocusMode, areControlsVisible, hideControls]);
 
-  return { isFocusMode, areControlsVisible, toggleControls, hideControls, setFocusMode };
+  return {
+    isFocusMode,
+    isStatusBarHidden: isFullScreen,
+    areControlsVisible,
+    toggleControls,
+    hideControls,
+    setFocusMode,
+  };
 }

@@ -31,6 +31,8 @@ export const Glyphs = memo(function Glyphs({
   const boxHeight = BOX_HEIGHT_EM * fontSize;
   return (
     <Text
+      // A page has about 150 of these and none has a class, so they skip NativeWind's wrapper and its hooks.
+      cssInterop={false}
       allowFontScaling={false}
       style={[
         styles.glyphs,

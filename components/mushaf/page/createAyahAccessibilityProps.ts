@@ -17,7 +17,9 @@ export function createAyahAccessibilityProps(
     accessibilityLanguage: 'ar',
     accessibilityLabel: `${formatter.formatAyah({ surah, ayah })}, ${convertToStandardUnicode(words.join(' '))}`,
     ...(onSelectAyah && {
-      accessibilityActions: [{ name: 'activate' }, { name: 'longpress', label: t('mushaf.ayahActions') }],
+      accessibilityActions: [{ name: 'activate', label: t('mushaf.ayahActions') }],
+      // VoiceOver sends its double tap here, and TalkBack sends it as the action.
+      onAccessibilityTap: () => onSelectAyah({ surah, ayah }),
       onAccessibilityAction: () => onSelectAyah({ surah, ayah }),
     }),
   };

@@ -39,7 +39,8 @@ export function Reader({ initialPage, initialHighlight }: ReaderProps): ReactNod
   const readMode = usePreference('readMode');
   const pageStyle = usePreference('pageStyle');
   const [viewport, handleViewportLayout] = useElementSize();
-  const { isFocusMode, areControlsVisible, toggleControls, hideControls, setFocusMode } = useReaderChrome();
+  const { isFocusMode, isStatusBarHidden, areControlsVisible, toggleControls, hideControls, setFocusMode } =
+    useReaderChrome();
   const playingAyahId = usePlayingAyahId();
   const [page, setPage] = useReaderPage(initialPage, playingAyahId);
   const [selection, setSelection] = useState<Highlight | null>(null);
@@ -105,7 +106,7 @@ export function Reader({ initialPage, initialHighlight }: ReaderProps): ReactNod
         paddingHorizontal: Math.max(insets.left, insets.right),
       }}
     >
-      {isFocusMode && <StatusBar hidden />}
+      {isStatusBarHidden && <StatusBar hidden />}
       <View className="flex-1">
         <View testID="reader-viewport" className="flex-1" onLayout={handleViewportLayout}>
           {viewport && renderPages(viewport)}

@@ -1,11 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
-import { Share } from 'react-native';
+import { Platform, Share, StatusBar } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { PAGE_TURN_DURATION_MS } from '@/components/ui/motion';
 import * as layoutModule from '@/src/core/domain/mushaf/layoutPage';
-import { advanceTime, launchApp, pressControl, reportLayout, typeText } from '@/test/support/launchApp';
+import { createFakeDevice } from '@/test/fakes/createFakeDevice';
+import {
+  advanceTime,
+  launchApp,
+  navigateTo,
+  pressControl,
+  reportLayout,
+  typeText,
+} from '@/test/support/launchApp';
 
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), loadAsync: jest.fn(async () => {}) }));
 
@@ -126,6 +134,20 @@ describe('an ayah', () => {
     expect(redrawnAyahs).toEqual([10, 11, 12, 13, 14, 15]);
   });
 
+  it('opens its actions on a VoiceOver double tap', async () => {
+    await launchReader('page=604');
+    fireEvent(screen.getByLabelText(/^Al-Ikhlas 112:1, ق/), 'accessibilityTap');
+    expect(await screen.findByLabelText('Share')).toBeOnTheScreen();
+  });
+
+  it('closes its sheet when a link opens another screen', async () => {
+    await launchReader('page=51');
+    await fireOnPage('page-51-long-press', 340, 20);
+    await navigateTo('/privacy');
+    await advanceTime(250);
+    expect(screen.queryByLabelText('Share', HIDDEN)).toBeNull();
+  });
+
   it('is read from its Unicode text, and shared, through a screen reader', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await launchReader('page=604');
@@ -153,6 +175,19 @@ describe('the controls', () => {
     await fireOnPage('page-50-tap', 100, 300);
     await pressControl('Exit focus mode');
     expect(screen.getByLabelText('Go to')).toBeOnTheScreen();
+  });
+
+  it('show the status bar on a screen that opens above focus mode', async () => {
+    await launchReader('page=50');
+    await pressControl('Focus mode');
+    expect(screen.UNSAFE_getAllByType(StatusBar).some(({ props }) => props.hidden)).toBe(true);
+    await navigateTo('/privacy');
+    expect(screen.UNSAFE_getAllByType(StatusBar).some(({ props }) => props.hidden)).toBe(false);
+  });
+
+  it('invert the page slider unless iOS has already mirrored it for an Arabic phone', async () => {
+    await launchReader('page=50', { device: { ...createFakeDevice(), deviceLanguageCode: 'ar' } });
+    expect(screen.getByTestId('slider-rtl')).toHaveProp('inverted', Platform.OS !== 'ios');
   });
 
   it('jump to a reference typed in Arabic-Indic digits', async () => {

@@ -1,12 +1,23 @@
 import { DAY_MS, getUtcDate, type CivilDate, type Instant, type TimeOfDay } from './civilDate';
 
+/**
+ * Hermes throws on a name that the OS does not list: iOS omits Asia/Kolkata, and older releases of both
+ * systems omit the others. Each maps to a long-standing name with the same current rules.
+ */
+const PORTABLE_TIME_ZONES: Partial<Record<string, string>> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-GB', {
-      timeZone,
+      timeZone: PORTABLE_TIME_ZONES[timeZone] ?? timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

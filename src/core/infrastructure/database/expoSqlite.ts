@@ -22,13 +22,17 @@ export function openUserConnection(): Promise<SqlConnection> {
   return openConnection(USER_DATABASE_NAME);
 }
 
-/** Android's asset copy is not atomic, so the hash is stored only after the import has finished. */
+/**
+ * Imports the bundled database only when its hash has changed, since Android reads the whole asset on each
+ * import. The copy is not atomic, so the hash is stored only after it has finished.
+ */
 export async function openContentConnection(keyValueStore: KeyValueStore): Promise<SqlConnection> {
-  const isCurrent = (await keyValueStore.getItem(CONTENT_HASH_KEY)) === contentManifest.hash;
-  await importDatabaseFromAssetAsync(CONTENT_DATABASE_NAME, {
-    assetId: require('@/assets/generated/content.db'),
-    forceOverwrite: !isCurrent,
-  });
-  if (!isCurrent) await keyValueStore.setItem(CONTENT_HASH_KEY, contentManifest.hash);
+  if ((await keyValueStore.getItem(CONTENT_HASH_KEY)) !== contentManifest.hash) {
+    await importDatabaseFromAssetAsync(CONTENT_DATABASE_NAME, {
+      assetId: require('@/assets/generated/content.db'),
+      forceOverwrite: true,
+    });
+    await keyValueStore.setItem(CONTENT_HASH_KEY, contentManifest.hash);
+  }
   return openConnection(CONTENT_DATABASE_NAME);
 }

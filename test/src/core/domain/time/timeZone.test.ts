@@ -11,6 +11,22 @@ it('gives the date of the requested zone', () => {
   ]);
 });
 
+it.each([
+  ['Asia/Kolkata', '17:30'],
+  ['Europe/Kyiv', '15:00'],
+  ['America/Ciudad_Juarez', '06:00'],
+  ['America/Nuuk', '11:00'],
+])('reads the time in %s on a phone that does not list that name', (timeZone, expectedTime) => {
+  const { DateTimeFormat } = Intl;
+  const createFormat = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === timeZone) throw new RangeError(`unknown timeZone ${timeZone}`);
+    return new DateTimeFormat(locale, options);
+  });
+  const time = getTimeOfDay(Date.parse('2027-07-01T12:00:00Z'), timeZone);
+  createFormat.mockRestore();
+  expect(time).toBe(expectedTime);
+});
+
 it('moves a time inside the daylight saving gap forward', () => {
   expect(getTimeOfDay(getInstant('2027-03-28', '01:30', 'Europe/London'), 'Europe/London')).toBe('02:30');
 });

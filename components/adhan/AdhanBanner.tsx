@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/constants/theme';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useAdhan } from '@/providers/AdhanProvider';
+import { useFeedback } from '@/providers/FeedbackProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import { useStore } from '@/providers/useStore';
 
@@ -16,15 +17,15 @@ const MAX_TEXT_SCALE = 1.3;
 /** Keeps the screen's back button reachable for the length of the adhan. */
 const HEADER_CLEARANCE = 64;
 
-function PlayingCard({ title, voiceName }: { title: string; voiceName: string }): ReactNode {
+interface PlayingCardProps {
+  title: string;
+  voiceName: string;
+  onStop(): void;
+}
+
+function PlayingCard({ title, voiceName, onStop }: PlayingCardProps): ReactNode {
   const { t } = useLocale();
-  const { player } = useAdhan();
   const insets = useSafeAreaInsets();
-
-  // An automatic screen lock would end the adhan.
-  useScreenAwake();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
   return (
     <View
       className="absolute inset-x-0 items-center px-3"
@@ -44,7 +45,7 @@ function PlayingCard({ title, voiceName }: { title: string; voiceName: string })
           </View>
           <Touchable
             accessibilityLabel={t('adhan.stopAdhan')}
-            onPress={player.stopAdhan}
+            onPress={onStop}
             className="flex-row items-center gap-1 rounded-control bg-on-hero pe-4 ps-3"
           >
             <Icon name="mc:stop" color="heroEnd" />
@@ -58,10 +59,31 @@ function PlayingCard({ title, voiceName }: { title: string; voiceName: string })
   );
 }
 
-/** Floats over every screen while an alarm's adhan plays inside the app. */
+/** Pins the card in the topmost window, which lies outside the router and `AdhanProvider`. */
+function PinnedCard({ title, voiceName, onStop }: PlayingCardProps): ReactNode {
+  const { pinnedNotice } = useFeedback();
+
+  // An automatic screen lock would end the adhan.
+  useScreenAwake();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    pinnedNotice.setState(<PlayingCard title={title} voiceName={voiceName} onStop={onStop} />);
+    return () => pinnedNotice.setState(null);
+  }, [pinnedNotice, title, voiceName, onStop]);
+  return null;
+}
+
+/** Floats over every screen and sheet while an alarm's adhan plays inside the app. */
 export function AdhanBanner(): ReactNode {
   const { language } = useLocale();
-  const playback = useStore(useAdhan().player.playback, (state) => state);
+  const { player } = useAdhan();
+  const playback = useStore(player.playback, (state) => state);
   if (!playback?.alarmTitle) return null;
-  return <PlayingCard title={playback.alarmTitle} voiceName={playback.voice.name[language]} />;
+  return (
+    <PinnedCard
+      title={playback.alarmTitle}
+      voiceName={playback.voice.name[language]}
+      onStop={player.stopAdhan}
+    />
+  );
 }

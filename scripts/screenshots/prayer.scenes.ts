@@ -63,4 +63,6 @@ test('adhan in the foreground', async ({ app }) => {
   await app.getControl('Hijri date one day forward').click();
   await app.getControl('Stop the adhan').waitFor();
   await captureScene(app, 'prayer-adhan-playing');
+  await app.getControl(/^Fajr muezzin/).click();
+  await captureScene(app, 'prayer-adhan-over-sheet');
 });

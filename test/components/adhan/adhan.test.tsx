@@ -1,6 +1,7 @@
-import { act, cleanupAsync, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { Overlay } from '@/components/ui/Overlay';
 import { createFakeDevice, type FakeDevice } from '@/test/fakes/createFakeDevice';
 import { advanceTime, launchApp, pressControl, setAppState } from '@/test/support/launchApp';
 import { LONDON, seedLocation } from '@/test/support/prayerLocations';
@@ -52,6 +53,13 @@ describe('in the foreground', () => {
     expect(device.adhanAudio.current).toMatchObject({ voiceId: 'first', playsWhenSilent: false });
     await pressControl('Stop the adhan');
     expect(device.adhanAudio.current).toBeNull();
+  });
+
+  it('draws the Stop control above an open sheet', async () => {
+    const { device } = await launchApp('/prayer', { seed });
+    await pressControl('Asr alert, Adhan');
+    await deliverAlarm(device, DHUHR_ID);
+    expect(within(screen.UNSAFE_getByType(Overlay)).getByLabelText('Stop the adhan')).toBeOnTheScreen();
   });
 
   it('stops the adhan when the user starts a recitation', async () => {

@@ -1,11 +1,13 @@
 import { encodeLetters } from './encodeLetters';
 import { getMarkMasks } from './marks';
+import { respellPhrase } from './respellPhrase';
 import type { SearchPattern, SearchText } from './types';
 import { normalizeText } from '../text/normalizeText';
 
 type Replacement = [pattern: RegExp, replacement: string];
 
-// Every expression below applies to the output of normalizeText.
+// Every expression below is built from constants, and applies to the output of normalizeText. The query is
+// only ever their input.
 
 /** Word pairs that are written both apart and joined, in the Quran or by its readers. */
 const COMPOUNDS = [
@@ -19,6 +21,7 @@ const COMPOUNDS = [
   'كي لا',
   'ما لي',
   'او لم',
+  'وي كان',
 ];
 
 /** The trailing space of a replacement makes it match only at the end of a word. */
@@ -32,23 +35,11 @@ const SPLITS = COMPOUNDS.map((pair) => createCompoundReplacement(pair.replace(' 
 /** Persian and Urdu writers put a space after the conjunction, which is never a word of the text. */
 const DETACHED_WAW: Replacement = [/(^| )و /g, '$1و'];
 
-/** Spellings that also occur inside other words, so that `respellWord` would keep them. */
+/** Spellings that also occur in the text with another meaning, so that `respellPhrase` would keep them. */
 const WHOLE_WORD_RESPELLINGS: Replacement[] = [
   [/(^| )([وبل]?شي) /g, '$1$2ء '], // شئ
   [/(^| )ميه(?= |$)/g, '$1مايه'], // مئة
-];
-
-/** From other spellings in common use to the one in the plain text. */
-const RESPELLINGS: Replacement[] = [
-  [/^([وف]?(?:يا|ها|ما|لا|عبد))(?=.)/, '$1 '], // ياأيها, هاأنتم, لاريب, عبدالله
-  [/([ادذرز])وو(?!د)/, '$1ءو'], // رؤوف, but not داوود
-  [/([^ادذرز])وو/, '$1يو'], // مسؤولا
-  [/سموات/, 'سماوات'],
-  [/رحمان/, 'رحمن'],
-  [/داود/, 'داوود'],
-  [/اسحق/, 'اسحاق'],
-  [/اسمعيل/, 'اسماعيل'],
-  [/(زن|ويلت|حسرت)ا$/, '$1ي'],
+  [/(^| )انشاء ?الله/g, '$1ان شاء الله'],
 ];
 
 /** The plain text writes most of these as a full alef: مَٰلِكِ is مالك. */
@@ -58,24 +49,16 @@ function applyReplacements(text: string, replacements: Replacement[]): string {
   return replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 }
 
-/** A word that occurs as typed stays as it is, so يأمر never turns into the start of يا مريم. */
-function respellWord(word: string, text: SearchText): string {
-  const respelled = applyReplacements(word, RESPELLINGS);
-  return respelled === word || text.letters.includes(encodeLetters(word)) ? word : respelled;
-}
-
 function listCompoundSpellings(phrase: string): string[] {
-  return [phrase, applyReplacements(phrase, JOINS), applyReplacements(phrase, SPLITS)];
+  return [...new Set([phrase, applyReplacements(phrase, JOINS), applyReplacements(phrase, SPLITS)])];
 }
 
 export function createPlainPattern(query: string, text: SearchText): SearchPattern {
   const sources = new Set([query, query.replace(FATHA_WITH_DAGGER_ALEF, 'ا')]);
-  const phrases = [...sources].flatMap((source) => {
-    const words = applyReplacements(normalizeText(source), [DETACHED_WAW, ...WHOLE_WORD_RESPELLINGS]).split(
-      ' ',
-    );
-    return listCompoundSpellings(words.map((word) => respellWord(word, text)).join(' '));
-  });
+  const phrases = [...sources]
+    .map((source) => applyReplacements(normalizeText(source), [DETACHED_WAW, ...WHOLE_WORD_RESPELLINGS]))
+    .flatMap(listCompoundSpellings)
+    .flatMap((phrase) => respellPhrase(phrase, text.letters) ?? []);
   return { phrases: [...new Set(phrases)].map(encodeLetters), markMasks: [] };
 }
 
@@ -84,7 +67,7 @@ export function createUthmaniPattern(query: string): SearchPattern {
   const phrases = listCompoundSpellings(applyReplacements(normalizeText(query), [DETACHED_WAW]));
   const markMasks = getMarkMasks(query);
   return {
-    phrases: [...new Set(phrases)].map(encodeLetters),
+    phrases: phrases.map(encodeLetters),
     markMasks: markMasks.some((mask) => mask !== 0) ? markMasks : [],
   };
 }

@@ -1,5 +1,6 @@
 import { createPlainPattern, createUthmaniPattern } from './createPattern';
 import { countEncodedLetters } from './encodeLetters';
+import { extractSearchText } from './extractSearchText';
 import { countLetters, hasMarks } from './marks';
 import { getQueryStatus } from './query';
 import type { SearchMatches, SearchPattern, SearchText, SearchTexts, Spelling } from './types';
@@ -55,10 +56,11 @@ export function findMatches(texts: SearchTexts, query: string, spelling: Spellin
   if (getQueryStatus(query) !== 'valid') {
     return { spelling, pattern: { phrases: [], markMasks: [] }, ayahIds: [] };
   }
-  const matches = findMatchesInSpelling(texts, query, spelling);
+  const searchText = extractSearchText(query);
+  const matches = findMatchesInSpelling(texts, searchText, spelling);
   if (matches.ayahIds.length > 0) return matches;
 
-  const otherMatches = findMatchesInSpelling(texts, query, spelling === 'plain' ? 'uthmani' : 'plain');
+  const otherMatches = findMatchesInSpelling(texts, searchText, spelling === 'plain' ? 'uthmani' : 'plain');
   return otherMatches.ayahIds.length > 0 ? otherMatches : matches;
 }
 

@@ -1,3 +1,4 @@
+import { extractSearchText } from './extractSearchText';
 import { normalizeText } from '../text/normalizeText';
 
 const MIN_QUERY_LENGTH = 2;
@@ -5,9 +6,9 @@ export const MAX_QUERY_LENGTH = 1000;
 
 type QueryStatus = 'empty' | 'tooShort' | 'tooLong' | 'valid';
 
-/** Marks, spaces and punctuation do not count towards the minimum length. */
+/** Marks, punctuation and the number of a pasted ayah do not count towards the minimum length. */
 export function getQueryStatus(query: string): QueryStatus {
   if (query.length > MAX_QUERY_LENGTH) return 'tooLong';
   if (query.trim() === '') return 'empty';
-  return normalizeText(query).length < MIN_QUERY_LENGTH ? 'tooShort' : 'valid';
+  return normalizeText(extractSearchText(query)).length < MIN_QUERY_LENGTH ? 'tooShort' : 'valid';
 }

@@ -63,6 +63,17 @@ describe('plain spelling', () => {
     ['a detached conjunction', 'و الفجر', 'والفجر'],
     ['a missing long alef', 'رب السموات', 'رب السماوات'],
     ['two variants at once', 'ياداود', 'يا داوود'],
+    ['a missing space after a non-joining letter', 'الحمدلله', 'الحمد لله'],
+    ['two missing spaces', 'ماشاءالله', 'ما شاء الله'],
+    ['a joined conditional', 'انشاء الله', 'إن شاء الله'],
+    ['a hamza on ya for one on alef', 'يسئلونك', 'يسألونك'],
+    ['a hamza on alef before waw', 'يقرأون', 'يقرءون'],
+    ['a hamza without its seat', 'بني اسراءيل', 'بني إسرائيل'],
+    ['an alef after a final hamza', 'سواءاً عليهم', 'سواء عليهم'],
+    ['a missing final hamza', 'السما والارض', 'السماء والأرض'],
+    ['a missing silent alef', 'امنو وعملو الصالحات', 'آمنوا وعملوا الصالحات'],
+    ['an alef that is spoken but not written', 'هاذا القرآن', 'هذا القرآن'],
+    ['an alef for alef maqsura', 'والضحا', 'والضحى'],
   ])('ignores %s', (_description, variant, standard) => {
     expect(findKeys(standard)).not.toEqual([]);
     expect(findKeys(variant)).toEqual(findKeys(standard));
@@ -142,9 +153,36 @@ describe('Uthmani spelling', () => {
   });
 });
 
+describe.each(['plain', 'uthmani'] as const)('a pasted ayah in %s spelling', (spelling) => {
+  it.each([
+    'وَمِن شَرِّ حَاسِدٍ إِذَا حَسَدَ (5)',
+    'ومن شر حاسد إذا حسد ۝٥',
+    '5. ومن شر حاسد إذا حسد',
+    'ومن شر حاسد إذا حسد ﴿٥﴾ (الفلق: ٥)',
+    '{ومن شر حاسد إذا حسد} [الفلق:5]',
+    'قال تعالى: ﴿ومن شر حاسد إذا حسد ٥﴾ [سورة الفلق]',
+  ])('is found from %s', (query) => {
+    expect(findKeys(query, spelling)).toEqual(['113:5']);
+  });
+
+  it('is the first of several', () => {
+    expect(findKeys('من شر ما خلق (2) ومن شر غاسق إذا وقب (3)', spelling)).toEqual(['113:2']);
+  });
+
+  it('is not taken from a reference', () => {
+    expect(findKeys('يوسف 4', spelling)).toEqual([]);
+  });
+});
+
+it('finds the basmalah from its ligature', () => {
+  expect(findKeys('\uFDFD')).toEqual(['1:1', '27:30']);
+});
+
 describe('the other spelling', () => {
   it.each([
     ['الحيوة', 'plain', 'uthmani'],
+    ['ءامنوا', 'plain', 'uthmani'],
+    ['الأيت', 'plain', 'uthmani'],
     ['الحياة', 'uthmani', 'plain'],
   ] as const)('answers %s when %s finds nothing', (query, spelling, expectedSpelling) => {
     expect(findMatches(texts, query, spelling).spelling).toBe(expectedSpelling);
@@ -213,6 +251,10 @@ describe('a query that is not Arabic words', () => {
       expect(findMatches(texts, query, 'plain').ayahIds).toEqual([]);
     },
   );
+
+  it('needs two letters beside the number of a pasted ayah', () => {
+    expect(getQueryStatus('﴿ظ﴾ (1)')).toBe('tooShort');
+  });
 
   it('is refused above the maximum length', () => {
     expect(getQueryStatus('الله'.padEnd(MAX_QUERY_LENGTH))).toBe('valid');

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { useWriteMutation } from '@/hooks/useWriteMutation';
@@ -7,6 +7,7 @@ import { useToday } from '@/providers/useClock';
 import {
   findCurrentStep,
   getTodayCount,
+  replaceCount,
   summarizeSection,
   type SectionProgress,
 } from '@/src/core/domain/adhkar/counter';
@@ -36,22 +37,33 @@ export function useSectionProgress(section: SectionKey): UseQueryResult<SectionP
 
 export function useFavouriteIds(): UseQueryResult<string[]> {
   return useProgressSelection((progressList) =>
-    progressList.filter((entry) => entry.favourite).map((entry) => entry.dhikrId),
+    // Sorted, because the ids are a query key and a tap reorders `progressList`.
+    progressList
+      .filter((entry) => entry.favourite)
+      .map((entry) => entry.dhikrId)
+      .sort(),
   );
 }
 
 /** `onComplete` runs once, after the tap that reaches the target has been stored. */
 export function useDhikrCounter(dhikr: Dhikr, onComplete?: () => void): DhikrCounter {
   const { dhikrProgress } = useServices().repositories;
+  const queryClient = useQueryClient();
   const today = useToday();
   const { data } = useProgressSelection((progressList) => {
     const entry = progressList.find(({ dhikrId }) => dhikrId === dhikr.id);
     return { count: getTodayCount(entry, today), isFavourite: entry?.favourite ?? false };
   });
 
-  const increment = useWriteMutation([QUERY_ROOT], async () => {
+  // Each tap would cancel the previous tap's refetch, and a slow database would then show no count until the
+  // tapping stops. The count that the write returns goes into the cache instead.
+  const increment = useWriteMutation([], async () => {
     const count = await dhikrProgress.incrementCount(dhikr, today);
     if (count === null) return;
+    queryClient.setQueryData<DhikrProgress[]>(
+      [QUERY_ROOT],
+      (progressList) => progressList && replaceCount(progressList, dhikr, count, today),
+    );
     const isComplete = count === dhikr.target;
     if (isComplete || findCurrentStep(dhikr, count).stepCount === 0) {
       void notificationAsync(NotificationFeedbackType.Success);

@@ -43,6 +43,19 @@ it('counts 100 rapid taps as exactly 100', async () => {
   expect(getCounter('84.1')).toHaveAccessibleName('Count, 100 of 100');
 });
 
+it('shows each stored tap while the taps outpace a slow database', async () => {
+  const { services } = await launchApp('/hisn/84');
+  const { dhikrProgress } = services.repositories;
+  const listProgress = dhikrProgress.listProgress.bind(dhikrProgress);
+  jest
+    .spyOn(dhikrProgress, 'listProgress')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 200)).then(listProgress));
+
+  for (let tapIndex = 0; tapIndex < 5; tapIndex += 1) await tapCounter('84.1');
+
+  expect(getCounter('84.1')).toHaveAccessibleName('Count, 5 of 100');
+});
+
 it('completes a chapter and starts it again', async () => {
   await launchApp('/hisn/124');
   await tapCounter('124.1', 10);

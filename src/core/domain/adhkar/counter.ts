@@ -18,6 +18,18 @@ export function getTodayCount(progress: DhikrProgress | undefined, today: CivilD
   return progress?.day === today ? progress.count : 0;
 }
 
+/** Returns `progressList` with the stored `count` of `dhikr` on `day`. The dhikr keeps its favourite flag. */
+export function replaceCount(
+  progressList: readonly DhikrProgress[],
+  { id, target }: Pick<Dhikr, 'id' | 'target'>,
+  count: number,
+  day: CivilDate,
+): DhikrProgress[] {
+  const favourite = progressList.some((entry) => entry.dhikrId === id && entry.favourite);
+  const otherEntries = progressList.filter(({ dhikrId }) => dhikrId !== id);
+  return [...otherEntries, { dhikrId: id, count, target, favourite, day }];
+}
+
 /** Returns the step that the next tap counts, or the last counted step of a completed dhikr. */
 export function findCurrentStep({ steps, target }: Dhikr, count: number): StepPosition {
   const boundedCount = Math.min(count, target);

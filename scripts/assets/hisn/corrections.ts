@@ -30,6 +30,7 @@ export const CORRECTIONS: readonly Correction[] = [
   { ids: ['0.16', '1.23'], replace: 'وَأَنَّ \u064F ', with: 'وَأَنَّ ', reason: 'detached damma' },
   { ids: ['27.11'], replace: 'السَّجْدَة \u0650', with: 'السَّجْدَةِ', reason: 'detached kasra' },
   { ids: ['10.0'], replace: 'وَلَا\u064E', with: 'وَلَا', reason: 'doubled fatha' },
+  { ids: ['16.3'], replace: 'وَمِيْكَائِيلَ', with: 'وَمِيكَائِيلَ', reason: 'sukun on a long vowel' },
   { ids: ['17.2'], replace: 'سُبُّوُحٌ', with: 'سُبُّوحٌ', reason: 'damma on a long vowel' },
   { ids: ['19.5'], replace: 'وَعَلَانِيَّتَهُ', with: 'وَعَلَانِيَتَهُ', reason: 'stray shadda' },
   { ids: ['24.7'], replace: 'زَيِّنَا', with: 'زَيِّنَّا', reason: 'missing shadda of the pronoun' },
@@ -49,6 +50,7 @@ export const CORRECTIONS: readonly Correction[] = [
   { ids: ['0.28', '1.22'], replace: ' وَبَارِكْ', with: '', reason: 'not in the book' },
   { ids: ['0.0', '0.25', '1.2', '1.18'], replace: 'أَعوذُبِكَ', with: 'أَعوذُ بِكَ', reason: 'missing space' },
   { ids: ['59.0'], replace: 'أَسْاَلُ', with: 'أَسْأَلُ', reason: 'missing hamza' },
+  { ids: ['62.2'], replace: 'وَأَحْيِي', with: 'وَأَحْيِ', reason: 'an imperative drops its final ya' },
 
   // Missing vowels.
   { ids: ['129.11'], reason: 'no vowels', vowels: `

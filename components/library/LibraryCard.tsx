@@ -25,7 +25,7 @@ interface LibraryCardProps {
   /** The text of a reflection. */
   body?: string;
   onPress(): void;
-  onDelete(): Promise<boolean>;
+  onDelete(): Promise<unknown>;
 }
 
 export function LibraryCard({ id, ayah, savedAt, body, onPress, onDelete }: LibraryCardProps): ReactNode {

@@ -13,8 +13,8 @@ const DELETE_DISTANCE = 110;
 
 interface SwipeToDeleteProps {
   testID: string;
-  /** Resolves to false when the record is still there, which returns the card to its position. */
-  onDelete(): Promise<boolean>;
+  /** Resolves once the list has refreshed or the write has failed. It never rejects. */
+  onDelete(): Promise<unknown>;
   /** `isSwiped` lets the card ignore a press that ends a swipe or lands on it while it slides away. */
   children(isSwiped: () => boolean): ReactNode;
 }
@@ -27,8 +27,10 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
   const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: sign * distance.get() }] }));
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(distance.get() / DELETE_DISTANCE, 1) }));
 
+  /** The row outlives its deletion after a failed write, and after an Undo that precedes the list's refresh. */
   async function deleteRecord(): Promise<void> {
-    if (!(await onDelete())) distance.set(withSpring(0, SPRINGS.sheet.open));
+    await onDelete();
+    distance.set(withSpring(0, SPRINGS.sheet.open));
   }
 
   const swipeGesture = Gesture.Pan()

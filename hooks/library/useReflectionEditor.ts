@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useId, useState } from 'react';
+import { useCallback, useId, useRef, useState } from 'react';
 
 import { goBack } from '@/hooks/goBack';
 import { openAyah } from '@/hooks/mushaf/readerLinks';
@@ -73,6 +73,8 @@ interface ReflectionEditor extends AutosaveState {
 export function useReflectionEditor(initialReflection: Reflection): ReflectionEditor {
   const { repositories, clock } = useServices();
   const deleteReflection = useDeleteReflection();
+  const navigation = useNavigation();
+  const isDeleting = useRef(false);
   const [autosaver] = useState(
     () => new ReflectionAutosaver(initialReflection, repositories.reflections, clock),
   );
@@ -82,9 +84,14 @@ export function useReflectionEditor(initialReflection: Reflection): ReflectionEd
 
   useRefreshOnBlur(autosaver);
 
+  /** A second tap, or Back during the write, must not also close the screen behind the editor. */
   async function deleteAndClose(): Promise<void> {
+    if (isDeleting.current) return;
+    isDeleting.current = true;
     await autosaver.waitForWrites();
-    if (await deleteReflection(state.reflection)) goBack();
+    const isDeleted = await deleteReflection(autosaver.store.getState().reflection);
+    isDeleting.current = false;
+    if (isDeleted && navigation.isFocused()) goBack();
   }
 
   /** The reader can reopen this reflection, and two editors of it would overwrite each other's text. */

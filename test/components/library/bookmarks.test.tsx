@@ -96,6 +96,16 @@ describe('deleting', () => {
     expect(await screen.findByText('3 bookmarks')).toBeOnTheScreen();
   });
 
+  it('leaves a usable card when Undo precedes the refresh of the list', async () => {
+    const { services, getUrl } = await launchBookmarks();
+    jest.spyOn(services.repositories.bookmarks, 'listRecords').mockReturnValueOnce(new Promise(() => {}));
+    await swipeCard('18:10', -200);
+    await pressControl('Undo');
+    await advanceTime(2000);
+    await pressControl(/^Al-Kahf 18:10, Page 294/);
+    expect(decodeURIComponent(getUrl())).toBe('/reader?ayah=18:10');
+  });
+
   it('can be undone for five seconds', async () => {
     await launchBookmarks();
     await swipeCard('18:10', -200);

@@ -95,6 +95,16 @@ describe('a reflection', () => {
     expect(await screen.findByText('Edited')).toBeOnTheScreen();
   });
 
+  it('closes only its editor after a double tap on Delete', async () => {
+    const { getUrl } = await openEditor();
+    const button = screen.getByLabelText('Delete reflection');
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+    await advanceTime();
+    expect(getUrl()).toBe('/reflections');
+  });
+
   it.each(['id=unknown', 'ayah=1:8'])('is not found for the link parameter %s', async (parameter) => {
     await launchApp(`/reflection?${parameter}`);
     expect(await screen.findByText('Nothing here')).toBeOnTheScreen();

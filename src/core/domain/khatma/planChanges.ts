@@ -88,7 +88,7 @@ export function changeEndDate(plan: KhatmaPlan, endDate: CivilDate, today: Civil
 /** Returns the end date that finishes the unread pages at the plan's average pace. */
 export function suggestEndDate(plan: KhatmaPlan, today: CivilDate): CivilDate {
   const averagePageCount = Math.ceil(countPlanPages(plan) / countPlanDays(plan));
-  return addDays(today, Math.ceil(countUnreadPages(plan) / averagePageCount) - 1);
+  return addDays(getEarliestEndDate(plan, today), Math.ceil(countUnreadPages(plan) / averagePageCount) - 1);
 }
 
 /** Starts the same pages over the same number of days, from `today`. */

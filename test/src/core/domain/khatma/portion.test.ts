@@ -151,6 +151,13 @@ describe('plan lifecycle', () => {
     expect(suggestEndDate(plan, getDate(35))).toBe(getDate(37));
   });
 
+  it('is due again after an extension when travel has moved the date back', () => {
+    const overduePlan = recordReading(createTestPlan(), 600, getDate(35));
+    const plan = changeEndDate(overduePlan, suggestEndDate(overduePlan, getDate(34)), getDate(34));
+
+    expect(getPlanPhase(plan, getDate(34))).toBe('reading');
+  });
+
   it('completes on the last page', () => {
     expect(recordReading(createTestPlan(), 604, getDate(2)).status).toBe('completed');
   });

@@ -1,5 +1,4 @@
 import { spawn } from 'node:child_process';
-import path from 'node:path';
 
 import { startMediaServer } from './media/server/startMediaServer';
 
@@ -10,7 +9,8 @@ async function startDevelopment(): Promise<void> {
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', __dirname, '--dev-client', ...process.argv.slice(2)],
     {
-      cwd: path.join(__dirname, '..'),
+      // NativeWind registers its styles on a phone only when Metro's working directory is the project root.
+      cwd: __dirname,
       stdio: 'inherit',
       // The app needs no Expo service, and offline mode lets the command start with no network.
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...process.env },

@@ -46,6 +46,8 @@ export function assertAndroidBundle(project: NativeProject): void {
     filePaths.length > PAGE_COUNT,
     `the export has only ${filePaths.length} files, so page fonts are missing`,
   );
+  // Loading the Metro config empties NativeWind's cache, so a lint run beside the export leaves it unstyled.
+  assert.ok(bytecode.includes('--color-accent-tint'), 'the bytecode holds no compiled styles');
   assertSize('Android bytecode', bytecode.length, MAX_BYTECODE_MB);
 
   const soundPaths = listFilePaths(path.join(project.directory, NativeProject.ANDROID_RESOURCES, 'raw'));

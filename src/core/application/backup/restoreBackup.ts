@@ -2,8 +2,11 @@ import { assertOnline } from './assertOnline';
 import { BackupError } from '../../domain/backup/BackupError';
 import { assertBackupSize, decodeBackup, type Backup } from '../../domain/backup/backupFormat';
 import type { RecordCounts } from '../../domain/backup/library';
+import { getAyahKey } from '../../domain/quran/references';
 import type { Instant } from '../../domain/time/civilDate';
+import type { WordCard } from '../../domain/words/wordCard';
 import type { Services } from '../../infrastructure/createServices';
+import type { QuranRepository } from '../../infrastructure/repositories/QuranRepository';
 
 /** A validated backup that awaits the user's confirmation. */
 export interface PendingRestore {
@@ -14,16 +17,28 @@ export interface PendingRestore {
   storeModifiedTime: Instant | null;
 }
 
+/** The schema cannot check `wordIndex`, because only the content database knows each ayah's words. */
+async function assertCardWordsExist(quran: QuranRepository, cards: readonly WordCard[]): Promise<void> {
+  const ayahs = await quran.listAyahs(cards);
+  cards.forEach((card, index) => {
+    const wordCount = ayahs[index].words.length;
+    if (card.wordIndex >= wordCount) {
+      throw new BackupError(
+        'corrupt',
+        `wordIndex in ${getAyahKey(card)} must be below ${wordCount}, received ${card.wordIndex}`,
+      );
+    }
+  });
+}
+
 async function createPendingRestore(
   { repositories }: Services,
   content: Uint8Array,
   storeModifiedTime: Instant | null,
 ): Promise<PendingRestore> {
-  return {
-    backup: decodeBackup(content),
-    localCounts: await repositories.backup.countRecords(),
-    storeModifiedTime,
-  };
+  const backup = decodeBackup(content);
+  await assertCardWordsExist(repositories.quran, backup.library.wordCards);
+  return { backup, localCounts: await repositories.backup.countRecords(), storeModifiedTime };
 }
 
 export async function loadFromStore(services: Services): Promise<PendingRestore> {

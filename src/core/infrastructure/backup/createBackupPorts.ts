@@ -1,3 +1,4 @@
+import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -23,6 +24,7 @@ function getOAuthClient(): OAuthClient {
 
 export function createBackupPorts(): BackupPorts {
   const account = new GoogleAccount(getOAuthClient);
+  // `DriveClient` reads body streams, which React Native's own `fetch` lacks.
   const client = new DriveClient({ fetch: (url, request) => fetch(url, request), tokens: account });
   return {
     backupAccount: account,

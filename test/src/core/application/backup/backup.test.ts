@@ -96,6 +96,14 @@ describe('export and import', () => {
     expect(services.preferences.getState().theme).toBe('dark');
   });
 
+  it('refuses a card whose wordIndex is beyond its ayah', async () => {
+    const { device, services } = createInstall();
+    const wordCards = [{ ...FULL_LIBRARY.wordCards[0], surah: 1, ayah: 1, wordIndex: 4 }];
+    const content = encodeBackup({ ...FULL_BACKUP, library: { ...FULL_LIBRARY, wordCards } });
+    await device.backupFiles.shareFile('backup.json', content);
+    await expect(loadFromFile(services)).rejects.toMatchObject({ reason: 'corrupt' });
+  });
+
   it('refuses an oversized file without reading it', async () => {
     const { device, services } = createInstall();
     const readContent = jest.fn();

@@ -6,6 +6,7 @@ import type { Compass, CompassListener } from '../../application/ports/qibla';
 import {
   calculateMagneticHeading,
   calculateTilt,
+  type HeadingAccuracy,
   type HeadingReading,
   type Vector,
 } from '../../domain/qibla/heading';
@@ -49,27 +50,28 @@ async function startSensors(
     }),
   );
 
-  if ((await getForegroundPermissionsAsync()).granted) {
+  function watchMagnetometer(accuracy: HeadingAccuracy): void {
+    Magnetometer.setUpdateInterval(SENSOR_INTERVAL_MS);
     addSubscription(
-      await watchHeadingAsync(
-        (heading) => listener.onHeading(convertHeading(heading)),
-        listener.onUnavailable,
-      ),
+      Magnetometer.addListener((field) => {
+        // iOS reports an empty field until the magnetometer is calibrated.
+        if (Math.hypot(field.x, field.y, field.z) === 0) return;
+        listener.onHeading({
+          magneticHeading: calculateMagneticHeading(field, up),
+          trueHeading: null,
+          accuracy,
+        });
+      }),
     );
-    return;
   }
 
-  Magnetometer.setUpdateInterval(SENSOR_INTERVAL_MS);
+  if (!(await getForegroundPermissionsAsync()).granted) return watchMagnetometer('unknown');
   addSubscription(
-    Magnetometer.addListener((field) => {
-      // iOS reports an empty field until the magnetometer is calibrated.
-      if (Math.hypot(field.x, field.y, field.z) === 0) return;
-      listener.onHeading({
-        magneticHeading: calculateMagneticHeading(field, up),
-        trueHeading: null,
-        accuracy: 'unknown',
-      });
-    }),
+    await watchHeadingAsync(
+      (heading) => listener.onHeading(convertHeading(heading)),
+      // On iOS, strong magnetic interference is an error that ends the heading stream permanently.
+      () => watchMagnetometer('low'),
+    ),
   );
 }
 

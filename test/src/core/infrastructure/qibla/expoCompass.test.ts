@@ -72,6 +72,19 @@ it.each([
   });
 });
 
+it('continues on the magnetometer, with low accuracy, after interference ends the heading stream', async () => {
+  const { listener } = subscribeToCompass();
+  await waitForStart();
+  jest.mocked(watchHeadingAsync).mock.calls[0][1]!('Heading updates not available');
+  jest.mocked(Magnetometer.addListener).mock.calls[0][0]({ x: -20, y: 0, z: -45, timestamp: 0 });
+  expect(listener.onHeading).toHaveBeenCalledWith({
+    magneticHeading: 90,
+    trueHeading: null,
+    accuracy: 'low',
+  });
+  expect(listener.onUnavailable).not.toHaveBeenCalled();
+});
+
 it('reports a phone with no magnetometer', async () => {
   const { listener } = subscribeToCompass({ hasMagnetometer: false });
   await waitForStart();

@@ -52,15 +52,17 @@ function createSampleMeshes(samples: CabinetSample[], beadRadiusPoints: number):
   return [shadows, ...beadMeshes];
 }
 
-/** Draws the samples of every tile on one GL surface, since each surface costs a context and a thread. */
-export const CabinetScene = memo(function CabinetScene({
-  samples,
-  beadRadiusPoints,
-}: CabinetSceneProps): ReactNode {
+/** The meshes are created inside the canvas, so that a replaced GL surface shares none with its successor. */
+function Samples({ samples, beadRadiusPoints }: CabinetSceneProps): ReactNode {
   const meshes = useMemo(() => createSampleMeshes(samples, beadRadiusPoints), [samples, beadRadiusPoints]);
+  return <Meshes meshes={meshes} scale={beadRadiusPoints} />;
+}
+
+/** Draws the samples of every tile on one GL surface, since each surface costs a context and a thread. */
+export const CabinetScene = memo(function CabinetScene(props: CabinetSceneProps): ReactNode {
   return (
     <SceneCanvas>
-      <Meshes meshes={meshes} scale={beadRadiusPoints} />
+      <Samples {...props} />
     </SceneCanvas>
   );
 });

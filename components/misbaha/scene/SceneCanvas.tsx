@@ -3,6 +3,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { StyleSheet, View } from 'react-native';
 import type { WebGLRenderer } from 'three';
 
+import { useElementSize } from '@/hooks/useElementSize';
 import { subscribeToForeground } from '@/providers/subscribeToForeground';
 
 import type { Instances } from './Instances';
@@ -52,21 +53,29 @@ export function Meshes({ meshes, scale }: { meshes: Instances[]; scale: number }
   );
 }
 
-/** A transparent GL surface over its parent. It draws only on demand and lets touches through. */
+/**
+ * A transparent GL surface over its parent. It draws only on demand and lets touches through.
+ * Each size gets its own surface: expo-gl resizes its buffers after Fiber has drawn for the new size, which
+ * would leave that frame blank or stretched until the next touch.
+ */
 export function SceneCanvas({ children }: PropsWithChildren): ReactNode {
+  const [size, handleLayout] = useElementSize();
   return (
-    <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <Canvas
-        flat
-        orthographic
-        frameloop="demand"
-        camera={CAMERA}
-        pointerEvents="none"
-        onCreated={throwOnShaderError}
-      >
-        {children}
-        <GuardedRenderer />
-      </Canvas>
+    <View aria-hidden pointerEvents="none" onLayout={handleLayout} style={StyleSheet.absoluteFill}>
+      {size && (
+        <Canvas
+          key={`${size.width}x${size.height}`}
+          flat
+          orthographic
+          frameloop="demand"
+          camera={CAMERA}
+          pointerEvents="none"
+          onCreated={throwOnShaderError}
+        >
+          {children}
+          <GuardedRenderer />
+        </Canvas>
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { widgets as strings } from '../../locales/en/widgets';
 import { MINUTE_MS } from '../../src/core/domain/time/civilDate';
 import { WIDGET_KINDS, WIDGET_NAMES } from '../../src/core/domain/widget/widgetSnapshot';
 import { MINIMUM_SIZES } from '../../widgets/android/widgetSizes';
+import { getResourceName } from '../withAndroidWidgetStrings';
 
 /** The shortest period that Android allows. */
 const ANDROID_UPDATE_PERIOD_MS = 30 * MINUTE_MS;
@@ -24,7 +25,7 @@ const IOS_OPTIONS = {
 const ANDROID_OPTIONS: WithAndroidWidgetsParams = {
   widgets: WIDGET_KINDS.map((kind) => ({
     name: WIDGET_NAMES[kind],
-    label: strings[kind].name,
+    label: `@string/${getResourceName(kind, 'name')}`,
     description: strings[kind].description,
     minWidth: `${MINIMUM_SIZES[kind].width}dp`,
     minHeight: `${MINIMUM_SIZES[kind].height}dp`,
@@ -39,6 +40,8 @@ const ANDROID_OPTIONS: WithAndroidWidgetsParams = {
 export const WIDGET_CONFIG: FeatureConfig = {
   plugins: [
     ['expo-widgets', IOS_OPTIONS],
+    // Mods run in reverse order, so this one replaces the library's untranslatable descriptions.
+    './plugins/withAndroidWidgetStrings.ts',
     ['react-native-android-widget', ANDROID_OPTIONS],
   ],
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { WIDGET_KINDS, WIDGET_NAMES } from '@/src/core/domain/widget/widgetSnapshot';
+import { getResourceName } from '@/plugins/withAndroidWidgetStrings';
+import { WIDGET_KINDS, WIDGET_NAMES, type WidgetKind } from '@/src/core/domain/widget/widgetSnapshot';
 
 import { NativeProject } from './NativeProject';
 
@@ -24,6 +25,18 @@ function assertAndroidWidget(project: NativeProject, name: string): void {
   assert.ok(hasClass, `the Android project must have ${name}.java`);
 }
 
+function assertAndroidPickerStrings(project: NativeProject, kind: WidgetKind): void {
+  const nameResource = getResourceName(kind, 'name');
+  const descriptionResource = getResourceName(kind, 'description');
+  assertContains(project, NativeProject.ANDROID_MANIFEST, `android:label="@string/${nameResource}"`);
+  assertContains(project, getProviderPath(WIDGET_NAMES[kind]), `"@string/${descriptionResource}"`);
+  for (const file of ['values/strings.xml', 'values-b+ar/widget_strings.xml']) {
+    for (const resource of [nameResource, descriptionResource]) {
+      assertContains(project, `${NativeProject.ANDROID_RESOURCES}/${file}`, `<string name="${resource}">`);
+    }
+  }
+}
+
 function assertIosWidget(project: NativeProject, name: string): void {
   assertContains(project, `ios/${IOS_TARGET}/index.swift`, `${name}()`);
   assertContains(project, NativeProject.XCODE_PROJECT, `${name}.swift in Sources`);
@@ -32,6 +45,7 @@ function assertIosWidget(project: NativeProject, name: string): void {
 export function assertWidgets(project: NativeProject): void {
   for (const kind of WIDGET_KINDS) {
     assertAndroidWidget(project, WIDGET_NAMES[kind]);
+    assertAndroidPickerStrings(project, kind);
     assertIosWidget(project, WIDGET_NAMES[kind]);
   }
   for (const name of [WIDGET_NAMES.prayer, WIDGET_NAMES.reading]) {

@@ -91,6 +91,15 @@ it('publishes once for a surah, however many of its ayahs play', async () => {
   expect(getContent(device, 'listening')).toMatchObject({ headline: 'Al-Fatihah', detail: 'First reciter' });
 });
 
+it('publishes the next surah in the background, where Android runs no timer', async () => {
+  const { device } = await launchAndPublish();
+  await navigateTo('/listen/first');
+  await pressControl(/^Al-Fatihah/);
+  await setAppState('background');
+  await act(async () => device.recitationAudio.emitProgress('ended'));
+  expect(getContent(device, 'listening')?.headline).toBe('Al-Baqarah');
+});
+
 it.each([
   ['prayer', '/prayer'],
   ['reading', '/reader'],

@@ -88,7 +88,7 @@ export const settings: ArabicTranslation<typeof english> = {
     },
     recognition: {
       title: 'التعرّف على الكلام',
-      body: 'مكتبتا whisper.cpp و whisper.rn، برخصة MIT.',
+      body: 'نموذج Whisper من OpenAI، ومكتبتا whisper.cpp و whisper.rn، برخصة MIT.',
     },
     hisn: {
       title: 'حصن المسلم',
@@ -96,7 +96,7 @@ export const settings: ArabicTranslation<typeof english> = {
     },
     geonames: {
       title: 'قاعدة بيانات GeoNames',
-      body: 'أسماء المدن وإحداثياتها ومناطقها الزمنية، برخصة المشاع الإبداعي (نسب المصنَّف، الإصدار 4).',
+      body: 'أسماء المدن وإحداثياتها ومناطقها الزمنية، منتقاةً ومعدَّلةً لهذا التطبيق، برخصة المشاع الإبداعي (نسب المصنَّف، الإصدار 4).',
     },
     calculation: {
       title: 'مواقيت الصلاة والقبلة',

@@ -86,7 +86,7 @@ export const settings = {
     },
     recognition: {
       title: 'Speech recognition',
-      body: 'whisper.cpp and whisper.rn, under the MIT licence.',
+      body: 'OpenAI’s Whisper model, whisper.cpp and whisper.rn, under the MIT licence.',
     },
     hisn: {
       title: 'Hisn al-Muslim',
@@ -94,7 +94,7 @@ export const settings = {
     },
     geonames: {
       title: 'GeoNames',
-      body: 'City names, coordinates and time zones, under Creative Commons Attribution 4.0.',
+      body: 'City names, coordinates and time zones, selected and adapted for this app, under Creative Commons Attribution 4.0.',
     },
     calculation: {
       title: 'Prayer times and Qibla',

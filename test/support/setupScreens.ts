@@ -34,3 +34,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 2000 });
+
+// React captures a stack for every element in development, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;

@@ -26,7 +26,7 @@ test('downloads', async ({ app }) => {
   await app.getControl('Download Al-Baqarah').click();
   await app.getControl('Retry the download of Al-Baqarah').waitFor();
   await app.setControl('mediaServer', 'slow');
-  await app.getControl('Download Ali ’Imran').click();
+  await app.getControl('Download Ali ‘Imran').click();
   await captureScene(app, 'listen-surahs');
   await app.setControl('network', 'cellular');
   await app.getControl('Download An-Nisa').click();

@@ -12,7 +12,7 @@ test('a reader writes a reflection, finds it after a relaunch, swipes it away an
   await expect(app.getText('Saved')).toBeVisible();
 
   await app.relaunch('/reflections');
-  const card = app.getControl(/^Ali ’Imran 3:10, .*Worth remembering$/);
+  const card = app.getControl(/^Ali ‘Imran 3:10, .*Worth remembering$/);
   const { y, height } = (await card.boundingBox())!;
   await app.drag({ x: 340, y: y + height / 2 }, { x: 60, y: y + height / 2 });
   await expect(app.getText('No reflections')).toBeVisible();

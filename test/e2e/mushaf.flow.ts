@@ -2,7 +2,7 @@ import { expect, test } from './PreviewApp';
 
 test('a reader turns a page, bookmarks an ayah and finds both after a relaunch', async ({ app }) => {
   await app.launch('/mushaf');
-  await app.getControl(/^Ali ’Imran/).click();
+  await app.getControl(/^Ali ‘Imran/).click();
   await expect(app.page.getByTestId('mushaf-page-50')).toBeInViewport();
 
   await app.drag({ x: 60, y: 400 }, { x: 340, y: 400 });
@@ -13,9 +13,9 @@ test('a reader turns a page, bookmarks an ayah and finds both after a relaunch',
   await expect(app.page.getByRole('dialog')).toBeHidden();
 
   await app.relaunch('/mushaf');
-  await expect(app.getControl('Continue reading, Ali ’Imran · page 51')).toBeVisible();
+  await expect(app.getControl('Continue reading, Ali ‘Imran · page 51')).toBeVisible();
   await app.getControl('Bookmarks').click();
-  await expect(app.getText('Ali ’Imran 3:10')).toBeVisible();
+  await expect(app.getText('Ali ‘Imran 3:10')).toBeVisible();
 });
 
 test('scrolling moves the position, and switching modes keeps it', async ({ app }) => {

@@ -30,8 +30,11 @@ const CORRECTED_ARABIC_NAMES: Record<number, string> = {
   84: 'الانشقاق',
 };
 
+/** The source writes both ayn (‘) and hamza (’) as an apostrophe, and drops some letters. */
 const CORRECTED_ENGLISH_NAMES: Record<number, string> = {
+  5: 'Al-Ma’idah',
   21: 'Al-Anbiya',
+  23: 'Al-Mu’minun',
   42: 'Ash-Shura',
   58: 'Al-Mujadilah',
   61: 'As-Saff',
@@ -46,7 +49,7 @@ function readSurahs(): Surah[] {
     return {
       number: source.id,
       nameArabic: CORRECTED_ARABIC_NAMES[source.id] ?? source.nameArabic,
-      nameEnglish: CORRECTED_ENGLISH_NAMES[source.id] ?? source.nameSimple.replaceAll("'", '’'),
+      nameEnglish: CORRECTED_ENGLISH_NAMES[source.id] ?? source.nameSimple.replaceAll("'", '‘'),
       ayahCount: source.versesCount,
       revelationCity: source.revelationPlace,
       firstAyahId,

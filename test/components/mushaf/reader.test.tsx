@@ -123,7 +123,7 @@ describe('an ayah', () => {
     await fireOnPage('page-51-long-press', 340, 20);
     await pressControl('Bookmark');
     await launchApp('/bookmarks', { device });
-    expect(await screen.findByText('Ali ’Imran 3:10')).toBeOnTheScreen();
+    expect(await screen.findByText('Ali ‘Imran 3:10')).toBeOnTheScreen();
   });
 
   it('redraws only its own page when selected', async () => {

@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   slug: productionConfig.slug,
   version: productionConfig.version,
   scheme: productionConfig.scheme,
+  userInterfaceStyle: productionConfig.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: productionConfig.ios?.bundleIdentifier },
   android: { package: productionConfig.android?.package },

@@ -2,8 +2,7 @@ import type { NetworkMonitor } from '@/src/core/application/ports/core';
 
 import { createDevControl } from '../controls/registry';
 
-/** Stand-ins for network adapters read this to fail while it is `offline`. */
-export const networkControl = createDevControl('network', ['wifi', 'cellular', 'offline', 'device']);
+const networkControl = createDevControl('network', ['wifi', 'cellular', 'offline', 'device']);
 
 export function createDevNetwork(deviceNetwork: NetworkMonitor): NetworkMonitor {
   const network: NetworkMonitor = {

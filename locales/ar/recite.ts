@@ -9,7 +9,6 @@ export const recite: ArabicTranslation<typeof english> = {
   revealByTap: 'الكشف باللمس',
   pages: 'الصفحات {{from}}–{{to}}',
   change: 'تغيير',
-  memorisationRibbon: 'شريط الحفظ',
   recent: {
     title: 'آخر النتائج',
     empty: 'تظهر نتائجك هنا بعد أول تسميع.',

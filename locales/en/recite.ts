@@ -6,7 +6,6 @@ export const recite = {
   revealByTap: 'Reveal by tap',
   pages: 'Pages {{from}}–{{to}}',
   change: 'Change',
-  memorisationRibbon: 'Memorisation ribbon',
   recent: {
     title: 'Recent results',
     empty: 'Your results will appear here after your first recitation.',

@@ -38,7 +38,8 @@ export function RecitationAttempt({
   const [summary, setSummary] = useState<RecitationSummary | null>(null);
   const title = formatter.formatAyahRange(range);
 
-  if (summary?.reachedCount === 0) return <EmptySummary title={title} mode={mode} onRestart={onRestart} />;
+  if (summary && summary.reachedCount === summary.unclearCount)
+    return <EmptySummary title={title} mode={mode} onRestart={onRestart} />;
   if (summary)
     return <SummaryView passage={passage} summary={summary} startedAt={startedAt} onRestart={onRestart} />;
 

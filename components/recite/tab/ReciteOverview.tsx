@@ -24,7 +24,7 @@ function MemorisationRibbonRow({ onSelect }: { onSelect(range: AyahRange): void 
     <Card className="px-4 py-1">
       <SettingsRow
         icon="bookmark"
-        label={t('recite.memorisationRibbon')}
+        label={t('library.ribbonTitles.memorisation')}
         description={formatter.joinDetails(
           t('common.page', { page: ribbon.page }),
           formatter.formatAyahRange(range),

@@ -16,6 +16,7 @@ export interface Microphone {
 export interface SpeechRecognizer {
   /** `samples` is 16 kHz mono audio that fills its buffer. Only one call may be in flight. */
   transcribe(samples: Int16Array<ArrayBuffer>): Promise<string>;
+  /** Aborts a call in flight, and waits for it to end. */
   release(): Promise<void>;
 }
 

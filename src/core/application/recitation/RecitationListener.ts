@@ -6,7 +6,7 @@ import { Store } from '../Store';
 
 /** During a call iOS stops the buffers and Android fills them with zeros. Neither reports it. */
 const DEAD_STREAM_TIMEOUT_MS = 3000;
-/** Stop keeps the words so far rather than wait for an engine that has hung. */
+/** Stop and a pause keep the words so far rather than wait for an engine that has hung. */
 const LAST_CALL_TIMEOUT_MS = 30_000;
 
 const PAUSE_REASONS = ['paused', 'interrupted', 'microphoneFailed', 'recognitionFailed'] as const;
@@ -18,6 +18,12 @@ export function isPauseReason(status: ListenerStatus): status is PauseReason {
   return PAUSE_REASONS.some((reason) => reason === status);
 }
 
+/**
+ * Device calls run in order, also across listeners. So a pause during a slow start cannot leave the microphone on,
+ * and a second model is not loaded before the first is freed.
+ */
+const deviceQueues = new WeakMap<RecitationPorts, Promise<void>>();
+
 /** Owns the microphone and the loaded model during one recitation. */
 export class RecitationListener {
   readonly status = new Store<ListenerStatus>('idle');
@@ -28,15 +34,13 @@ export class RecitationListener {
   private stopStream: (() => Promise<void>) | null = null;
   private startCount = 0;
   private deadStreamTimer?: ReturnType<typeof setTimeout>;
-  /** Device calls run in order, so that a pause during a slow start cannot leave the microphone on. */
-  private deviceQueue: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly ports: RecitationPorts,
     private readonly onTranscript: (text: string, kind: WindowKind) => void,
   ) {}
 
-  /** Starts or resumes. The model is loaded once. */
+  /** Starts or resumes. */
   start(modelUri: string): void {
     if (this.isActive()) return;
     this.status.setState('starting');
@@ -44,6 +48,7 @@ export class RecitationListener {
     const { startCount } = this;
     const isCurrent = (): boolean => startCount === this.startCount && this.status.getState() === 'starting';
     this.enqueue(async () => {
+      if (!isCurrent()) return;
       await this.loadModel(modelUri).catch(() => isCurrent() && this.status.setState('modelFailed'));
       if (!isCurrent()) return;
       await this.openStream().catch(() => isCurrent() && this.pause('microphoneFailed'));
@@ -53,25 +58,22 @@ export class RecitationListener {
     });
   }
 
-  /** Stops the microphone. What has been said is still transcribed. */
+  /**
+   * Stops the microphone, transcribes what has been said, and frees the model. The system ends a background app that
+   * holds that much memory, and on iOS a GPU call that fails in the background disables the loaded model.
+   */
   pause(reason: PauseReason): void {
     if (!this.isActive()) return;
     this.status.setState(reason);
     this.closeStream();
-    void this.transcriber?.flush();
+    this.enqueue(() => this.unloadModel());
   }
 
   /** Stops the microphone, and resolves after the last transcript. */
   async finish(): Promise<void> {
     this.status.setState('finishing');
     this.closeStream();
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise((resolve) => {
-      timer = setTimeout(resolve, LAST_CALL_TIMEOUT_MS);
-    });
-    await Promise.race([this.transcriber?.flush(), timeout]);
-    clearTimeout(timer);
-    this.discardAudio();
+    await this.flushAudio();
   }
 
   discardAudio(): void {
@@ -83,13 +85,7 @@ export class RecitationListener {
     this.status.setState('idle');
     this.discardAudio();
     this.closeStream();
-    this.enqueue(async () => {
-      const { recognizer, transcriber } = this;
-      this.recognizer = null;
-      this.transcriber = null;
-      await transcriber?.flush();
-      await recognizer?.release();
-    });
+    this.enqueue(() => this.unloadModel());
   }
 
   private isActive(): boolean {
@@ -98,15 +94,38 @@ export class RecitationListener {
 
   /** A failure to free a device has no remedy, and must not block the next start. */
   private enqueue(task: () => Promise<void>): void {
-    this.deviceQueue = this.deviceQueue.then(task).catch(() => undefined);
+    const queue = deviceQueues.get(this.ports) ?? Promise.resolve();
+    deviceQueues.set(
+      this.ports,
+      queue.then(task).catch(() => undefined),
+    );
   }
 
   private async loadModel(modelUri: string): Promise<void> {
-    this.recognizer ??= await this.ports.loadSpeechRecognizer(modelUri);
-    this.transcriber ??= new StreamTranscriber(this.recognizer, {
+    this.recognizer = await this.ports.loadSpeechRecognizer(modelUri);
+    this.transcriber = new StreamTranscriber(this.recognizer, {
       onTranscript: this.onTranscript,
-      onError: () => this.pause('recognitionFailed'),
+      // A call that fails after a pause must not stop the start that waits behind it.
+      onError: () => this.status.getState() === 'listening' && this.pause('recognitionFailed'),
     });
+  }
+
+  private async unloadModel(): Promise<void> {
+    await this.flushAudio();
+    const { recognizer } = this;
+    this.recognizer = null;
+    this.transcriber = null;
+    await recognizer?.release();
+  }
+
+  private async flushAudio(): Promise<void> {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise((resolve) => {
+      timer = setTimeout(resolve, LAST_CALL_TIMEOUT_MS);
+    });
+    await Promise.race([this.transcriber?.flush(), timeout]);
+    clearTimeout(timer);
+    this.discardAudio();
   }
 
   private async openStream(): Promise<void> {

@@ -16,7 +16,7 @@ import {
   type Deviation,
   type IndexedAyah,
 } from '../../domain/recitation/similarAyah';
-import { joinTokenTexts, splitTokens } from '../../domain/recitation/tokens';
+import { joinTokenTexts, maskLoops, splitTokens } from '../../domain/recitation/tokens';
 import { Store } from '../Store';
 
 /** "Show the words" reveals this many after a slip into a similar ayah. */
@@ -54,15 +54,19 @@ export class RecitationTracker {
   ) {}
 
   applyTranscript = (text: string, kind: WindowKind): void => {
-    const { alignment, deviation } = alignUtterance(
+    const { alignment, deviation, isEndingUnclear } = alignUtterance(
       this.passage,
       this.committed,
-      splitTokens(text),
+      maskLoops(splitTokens(text)),
       kind === 'final',
     );
     this.current = alignment;
-    if (kind !== 'partial') this.committed = alignment;
-    this.publish({ isSpeechUnclear: kind === 'final' && alignment.isAfterUnclearSpeech });
+    if (kind !== 'partial') {
+      // A final transcript can lose words that an earlier hypothesis revealed. They were not skipped.
+      const hasLostWords = alignment.reachedCount < this.progress.getState().revealedCount;
+      this.committed = hasLostWords ? { ...alignment, isAfterUnclearSpeech: true } : alignment;
+    }
+    this.publish({ isSpeechUnclear: kind === 'final' && isEndingUnclear });
     if (deviation) void this.identifySlip(deviation);
   };
 

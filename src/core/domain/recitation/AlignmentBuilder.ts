@@ -6,7 +6,8 @@ import { joinTokenTexts, type Token } from './tokens';
 /** Turns matches, and the gaps between them, into verdicts. A repetition can improve a verdict, never worsen it. */
 export class AlignmentBuilder {
   position: number;
-  reachedCount: number;
+  private reachedCount: number;
+  private isAfterUnclearSpeech: boolean;
   private readonly marks: Map<number, WordMark>;
   private extraWords: readonly ExtraWord[];
 
@@ -16,6 +17,7 @@ export class AlignmentBuilder {
   ) {
     this.position = start.position;
     this.reachedCount = start.reachedCount;
+    this.isAfterUnclearSpeech = start.isAfterUnclearSpeech;
     this.marks = new Map(start.marks);
     this.extraWords = start.extraWords;
   }
@@ -26,17 +28,23 @@ export class AlignmentBuilder {
     if (isContinuation && wordCount > 0 && position < this.reachedCount) {
       this.extraWords = this.extraWords.filter((extraWord) => extraWord.position !== position);
     }
+    if (position + wordCount > this.reachedCount) this.isAfterUnclearSpeech = false;
     const mark = quality === 'correct' ? undefined : { kind: quality, heardText: joinTokenTexts(tokens) };
     for (let count = 0; count < wordCount; count += 1) this.addWord(mark);
   }
 
-  /** Passes the words before `endPosition` without judging them. */
+  /** Passes the words before `endPosition` without judging them. No gap is judged until a new word matches. */
   addUnclearGap(endPosition: number): void {
+    this.isAfterUnclearSpeech = true;
     while (this.position < endPosition) this.addWord({ kind: 'unclear' });
   }
 
   /** Pairs `tokens` with the words before `endPosition` as mistakes. The remainder is skipped or extra. */
   addGap(endPosition: number, tokens: readonly Token[]): void {
+    if (this.isAfterUnclearSpeech) {
+      this.addUnclearGap(endPosition);
+      return;
+    }
     // Tokens before or inside a repetition are a false start that the reciter has already corrected.
     if (endPosition < this.reachedCount) return;
 
@@ -54,8 +62,8 @@ export class AlignmentBuilder {
     if (extraWords.length > 0) this.extraWords = [...this.extraWords, ...extraWords];
   }
 
-  build(isAfterUnclearSpeech: boolean): Alignment {
-    const { position, reachedCount, marks, extraWords } = this;
+  build(): Alignment {
+    const { position, reachedCount, marks, extraWords, isAfterUnclearSpeech } = this;
     return { position, reachedCount, marks, extraWords, isAfterUnclearSpeech };
   }
 
@@ -84,12 +92,10 @@ export class AlignmentBuilder {
 
   /** Returns true for a stammered start of the next word, or a remnant of an optional phrase before a surah. */
   private isHarmlessExtra(key: string): boolean {
-    const word = this.passage.words.at(this.position);
-    if (!word) return true;
-    const isOpening = this.position === 0 || (word.ayah === 1 && word.wordIndex === 0);
+    const { passage, position } = this;
+    if (position === passage.words.length) return true;
     return (
-      (isOpening && OPTIONAL_PHRASE_KEYS.has(key)) ||
-      (word.key.startsWith(key) && !this.passage.vocabulary.has(key))
+      (passage.isOpening(position) && OPTIONAL_PHRASE_KEYS.has(key)) || passage.isWordFragment(position, key)
     );
   }
 }

@@ -13,7 +13,8 @@ const MAX_WAITING_WINDOW_COUNT = 2;
 // The gate follows the room's noise, because phones differ widely in gain. The values are int16 RMS.
 const MIN_NOISE_RMS = 25;
 const MAX_NOISE_RMS = 300;
-const NOISE_RISE_PER_BUFFER = 1.02;
+/** Slow enough that a quiet voice held for a whole breath does not become the noise level. */
+const NOISE_RISE_PER_BUFFER = 1.004;
 const SPEECH_TO_NOISE_RATIO = 2.5;
 
 /** `partial` will be revised. `final` ends in silence. `cut` ends mid-speech, and the next window overlaps it. */
@@ -56,10 +57,7 @@ export class AudioWindows {
   /** `samples` is about 100 ms of mono audio at `SAMPLE_RATE`. */
   append(samples: Int16Array, rms: number): void {
     const isSpeech = rms > this.noiseRms * SPEECH_TO_NOISE_RATIO;
-    this.noiseRms = Math.max(
-      Math.min(rms, this.noiseRms * NOISE_RISE_PER_BUFFER, MAX_NOISE_RMS),
-      MIN_NOISE_RMS,
-    );
+    this.updateNoiseRms(rms);
     this.buffers.push(samples);
     if (isSpeech) {
       this.speechSampleCount += samples.length;
@@ -107,6 +105,13 @@ export class AudioWindows {
 
   countHeldSamples(): number {
     return countBufferSamples([...this.buffers, ...this.waitingWindows.flatMap(({ buffers }) => buffers)]);
+  }
+
+  /** A buffer of zeros comes from a microphone that is starting or muted, and does not measure the room. */
+  private updateNoiseRms(rms: number): void {
+    if (rms === 0) return;
+    const noiseRms = Math.min(rms, this.noiseRms * NOISE_RISE_PER_BUFFER, MAX_NOISE_RMS);
+    this.noiseRms = Math.max(noiseRms, MIN_NOISE_RMS);
   }
 
   /** A call costs the same for any length, so waiting utterances share a window and a slow engine catches up. */

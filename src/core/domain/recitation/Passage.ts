@@ -82,6 +82,17 @@ export class Passage {
     );
   }
 
+  /** Returns true at the start of the passage and of each surah in it. */
+  isOpening(position: number): boolean {
+    const word = this.words.at(position);
+    return position === 0 || (word?.ayah === 1 && word.wordIndex === 0);
+  }
+
+  /** Returns true when `key` is the start of the word at `position`, and is not a word itself. */
+  isWordFragment(position: number, key: string): boolean {
+    return this.words[position].key.startsWith(key) && !this.vocabulary.has(key);
+  }
+
   listPositions(key: string): readonly number[] {
     return this.positionsByKey.get(key) ?? [];
   }

@@ -16,8 +16,6 @@ export interface Alignment extends Cursor {
   /** A reached word without a mark is correct. */
   marks: ReadonlyMap<number, WordMark>;
   extraWords: readonly ExtraWord[];
-  /** True when the last speech was not understood, so the words up to the next match may have been recited. */
-  isAfterUnclearSpeech: boolean;
 }
 
 export const INITIAL_ALIGNMENT: Alignment = {

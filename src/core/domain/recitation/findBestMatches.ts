@@ -15,7 +15,11 @@ const UNMATCHED_TOKEN_COST = 100;
 const SHORT_SKIP_COSTS = [0, 70, 90];
 const LONG_SKIP_COST = 150;
 const MAX_SKIP_COST = 230;
+/** Speech that was not understood has probably covered words, so a skip straight after it is more likely. */
+const UNCLEAR_SKIP_DISCOUNT = 20;
 const REPEAT_COST = 75;
+/** Reciters go back after a breath. It costs less than the skip of a short ayah between two refrains. */
+const UTTERANCE_START_REPEAT_COST = 50;
 const CORRECTION_COST = 15;
 const RETURN_COST = 40;
 const UNFINISHED_REPEAT_COST = 100;
@@ -25,6 +29,8 @@ export interface Cursor {
   position: number;
   /** The number of words from the start of the passage that have a verdict. */
   reachedCount: number;
+  /** True from speech that was not understood until a new word matches. The words between may have been recited. */
+  isAfterUnclearSpeech: boolean;
 }
 
 interface Path extends Cursor {
@@ -43,13 +49,18 @@ function calculateSkipCost(wordCount: number): number {
 function calculateJumpCost(path: Path, { position, tokenIndex }: Match): number {
   const offset = position - path.position;
   if (offset === -1 && path.match?.quality === 'mistake') return CORRECTION_COST;
-  if (offset < 0) return REPEAT_COST + Math.min(-4 * offset, 40 - (offset >> 2));
+  if (offset < 0) {
+    const repeatCost = tokenIndex === 0 ? UTTERANCE_START_REPEAT_COST : REPEAT_COST;
+    return repeatCost + Math.min(-4 * offset, 40 - (offset >> 2));
+  }
 
   // Each unmatched token can stand for one word, which makes a different word one mistake.
   const substitutedEnd = path.position + tokenIndex - path.tokenEnd;
   if (position <= substitutedEnd) return 0;
   const returnCost = path.position < path.reachedCount ? RETURN_COST : 0;
-  return returnCost + calculateSkipCost(position - Math.max(substitutedEnd, path.reachedCount));
+  const skipCost = calculateSkipCost(position - Math.max(substitutedEnd, path.reachedCount));
+  const isAfterUnclearSpeech = path.isAfterUnclearSpeech || tokenIndex > path.tokenEnd;
+  return returnCost + Math.max(skipCost - (isAfterUnclearSpeech ? UNCLEAR_SKIP_DISCOUNT : 0), 0);
 }
 
 function calculateCostAt(path: Path, tokenIndex: number): number {
@@ -59,7 +70,9 @@ function calculateCostAt(path: Path, tokenIndex: number): number {
 function extendPath(previous: Path, match: Match, cost: number): Path {
   const position = match.position + match.wordCount;
   const reachedCount = Math.max(previous.reachedCount, position);
-  return { position, reachedCount, tokenEnd: match.tokenIndex + match.tokenCount, cost, match, previous };
+  const isAfterUnclearSpeech = previous.isAfterUnclearSpeech && reachedCount === previous.reachedCount;
+  const tokenEnd = match.tokenIndex + match.tokenCount;
+  return { position, reachedCount, isAfterUnclearSpeech, tokenEnd, cost, match, previous };
 }
 
 function extendBestPath(beam: Path[], match: Match): Path {
@@ -67,7 +80,10 @@ function extendBestPath(beam: Path[], match: Match): Path {
   let bestCost = Infinity;
   for (const path of beam) {
     const cost = calculateCostAt(path, match.tokenIndex) + calculateJumpCost(path, match);
-    if (cost < bestCost) {
+    // A repeated phrase can begin like the next one. In a tie, its first words belong to the repetition.
+    const isEarlierRepetition =
+      match.position < path.reachedCount && path.reachedCount < bestPath.reachedCount;
+    if (cost < bestCost || (cost === bestCost && isEarlierRepetition)) {
       bestPath = path;
       bestCost = cost;
     }
@@ -128,7 +144,7 @@ export function findBestMatches(
   isComplete: boolean,
 ): Match[] {
   const pathsByTokenEnd: Path[][] = Array.from({ length: tokens.length + 1 }, () => []);
-  let beam: Path[] = [{ position: start.position, reachedCount: start.reachedCount, tokenEnd: 0, cost: 0 }];
+  let beam: Path[] = [{ ...start, tokenEnd: 0, cost: 0 }];
 
   for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
     for (const match of listMatches(passage, tokens, tokenIndex, beam)) {

@@ -1,6 +1,10 @@
 import { normalizeText } from '../text/normalizeText';
 
 const TOKEN_SEPARATORS = /[\s.,:;!?"()[\]«»،؛؟﴾﴿…-]+/;
+const MAX_LOOP_PHRASE_LENGTH = 3;
+const MIN_LOOP_COPY_COUNT = 3;
+/** Matches no word, and counts as speech that was not understood. */
+const LOOP_KEY = '?';
 
 export interface Token {
   /** The comparison form. */
@@ -17,6 +21,23 @@ export function splitTokens(transcript: string): Token[] {
       .filter(Boolean);
     return keys.map((key) => ({ key, text: keys.length === 1 ? text : key }));
   });
+}
+
+/** Whisper can repeat a short phrase in place of the speech. Masks each copy after the first. */
+export function maskLoops(tokens: readonly Token[]): Token[] {
+  const maskedTokens = [...tokens];
+  for (let phraseLength = 1; phraseLength <= MAX_LOOP_PHRASE_LENGTH; phraseLength += 1) {
+    let start = phraseLength;
+    for (let end = phraseLength; end <= tokens.length; end += 1) {
+      if (tokens.at(end)?.key === tokens[end - phraseLength].key) continue;
+      if (end - start >= (MIN_LOOP_COPY_COUNT - 1) * phraseLength) {
+        for (let index = start; index < end; index += 1)
+          maskedTokens[index] = { ...tokens[index], key: LOOP_KEY };
+      }
+      start = end + 1;
+    }
+  }
+  return maskedTokens;
 }
 
 export function joinTokenTexts(tokens: readonly Token[]): string {

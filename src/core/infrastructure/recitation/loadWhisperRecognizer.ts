@@ -7,7 +7,8 @@ import type { SpeechRecognizer } from '../../application/ports/recitation';
 const TRANSCRIBE_OPTIONS: TranscribeOptions = { language: 'ar', temperatureInc: 0 };
 
 export async function loadWhisperRecognizer(modelUri: string): Promise<SpeechRecognizer> {
-  const context = await initWhisper({ filePath: modelUri, useCoreMLIos: false });
+  // The library removes the `file://` scheme but does not decode the path.
+  const context = await initWhisper({ filePath: decodeURIComponent(modelUri), useCoreMLIos: false });
   return {
     // The native side reads the buffer as int16 PCM, although the library's comment says float32.
     transcribe: async (samples) =>

@@ -1,7 +1,8 @@
 import { simulateSlowEngine } from '@/scripts/bench/simulateSlowEngine';
 import type { RecitationPorts } from '@/src/core/application/ports/recitation';
 import { RecitationListener } from '@/src/core/application/recitation/RecitationListener';
-import { resample } from '@/src/core/domain/recitation/pcm';
+import { AudioWindows } from '@/src/core/domain/recitation/AudioWindows';
+import { countSamples, resample } from '@/src/core/domain/recitation/pcm';
 import { MINUTE_MS } from '@/src/core/domain/time/civilDate';
 import { createFakeRecitationPorts } from '@/test/fakes/recitation';
 
@@ -107,6 +108,45 @@ describe('RecitationListener', () => {
     await expect(finished).resolves.toBeUndefined();
   });
 
+  it('transcribes the last words and then frees the model on a pause', async () => {
+    const { listener, onTranscript, speech } = await startListener();
+    speech.speak('one');
+    await jest.advanceTimersByTimeAsync(300);
+    listener.pause('interrupted');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onTranscript.mock.calls).toEqual([['one', 'final']]);
+    expect(speech.loadedModelCount).toBe(0);
+  });
+
+  it('resumes with a newly loaded model after the engine fails', async () => {
+    const loadSpeechRecognizer = jest.fn(async () => ({
+      transcribe: () => Promise.reject(new Error('failed')),
+      release: async () => undefined,
+    }));
+    const { listener, speech } = await startListener({ loadSpeechRecognizer });
+    speech.speak('one two');
+    await jest.advanceTimersByTimeAsync(600);
+    listener.start(MODEL_URI);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(loadSpeechRecognizer).toHaveBeenCalledTimes(2);
+  });
+
+  it('loads no second model while that of the previous screen is loading', async () => {
+    const ports = createFakeRecitationPorts();
+    ports.loadSpeechRecognizer = async () => {
+      const recognizer = await ports.speech.loadRecognizer();
+      await new Promise((resolve) => setTimeout(resolve, 2000));
+      return recognizer;
+    };
+    const previousListener = new RecitationListener(ports, jest.fn());
+    previousListener.start(MODEL_URI);
+    await jest.advanceTimersByTimeAsync(500);
+    previousListener.release();
+    new RecitationListener(ports, jest.fn()).start(MODEL_URI);
+    await jest.advanceTimersByTimeAsync(500);
+    expect(ports.speech.loadedModelCount).toBe(1);
+  });
+
   it('opens one stream when paused and resumed during the start', async () => {
     const ports = createFakeRecitationPorts();
     const listener = new RecitationListener(ports, jest.fn());
@@ -124,6 +164,28 @@ describe('RecitationListener', () => {
     listener.release();
     await jest.advanceTimersByTimeAsync(0);
     expect(ports.speech).toMatchObject({ openStreamCount: 0, loadedModelCount: 0 });
+  });
+});
+
+describe('the silence gate', () => {
+  function appendAudio(windows: AudioWindows, rms: number, durationMs: number) {
+    for (let timeMs = 0; timeMs < durationMs; timeMs += 100)
+      windows.append(new Int16Array(countSamples(100)), rms);
+  }
+
+  it('keeps a quiet voice that is held for a whole breath', () => {
+    const windows = new AudioWindows();
+    appendAudio(windows, 20, 1000);
+    appendAudio(windows, 150, 15_000);
+    windows.endUtterance();
+    expect(windows.takeWindow()?.samples.length).toBeGreaterThanOrEqual(countSamples(15_000));
+  });
+
+  it('does not take the room for speech after the zeros of a starting microphone', () => {
+    const windows = new AudioWindows();
+    appendAudio(windows, 0, 200);
+    appendAudio(windows, 120, 3000);
+    expect(windows.takeWindow()).toBeNull();
   });
 });
 

@@ -49,6 +49,22 @@ describe('a correct recitation', () => {
     },
   );
 
+  it('is not flagged when the refrain before a one-word ayah is repeated', async () => {
+    const [refrain, shortAyah] = [await getPlainText('55:63'), await getPlainText('55:64')];
+    expect(await getVerdicts('55:63-55:65', refrain, refrain, shortAyah, refrain)).toMatch(/^c+$/);
+  });
+
+  it('is not flagged when a repeated ayah begins like the next one', async () => {
+    const transcript = `${await getPlainText('109:1', '109:3')} ${await getPlainText('109:3')}`;
+    expect(await getVerdicts('109:1-109:6', transcript)).toMatch(/^c{12}p+$/);
+  });
+
+  it('is not flagged with a breath between letter names', async () => {
+    expect(await getVerdicts('40:1-40:2', 'بسم الله الرحمن الرحيم حا', 'ميم', 'تنزيل الكتاب')).toBe(
+      'pccpppp',
+    );
+  });
+
   it('is not flagged when transcribed in Uthmani spelling', async () => {
     const [{ textUthmani }] = await listAyahs('2:43');
     expect(await getVerdicts('2:43', textUthmani)).toMatch(/^c+$/);
@@ -121,6 +137,50 @@ describe('speech that was not understood', () => {
     );
   });
 
+  it.each([
+    ['a word that Stop cut short', ['إنا أعطيناك الكو'], 'ccpppppppp'],
+    ['a hallucination after an ayah', ['إنا أعطيناك الكوثر شكرا'], 'cccppppppp'],
+    ['a hallucination before an ayah', ['إنا أعطيناك الكوثر', '[موسيقى] فصل لربك وانحر'], 'ccccccpppp'],
+    ['an ayah heard as one unknown token', ['إنا أعطيناك الكوثر موسيقى إن شانئك هو الأبتر'], 'cccpppcccc'],
+    [
+      'an ayah heard as the basmalah',
+      ['إنا أعطيناك الكوثر', 'بسم الله الرحمن الرحيم', 'إن شانئك هو الأبتر'],
+      'cccpppcccc',
+    ],
+    [
+      'a transcript with many unknown tokens',
+      ['إنا أعطيناك الكوسار فصل لرابيك وانهور إن شانئك هو الأبتر'],
+      'ccpcppcccc',
+    ],
+  ])('does not flag %s', async (_name, utterances, expected) => {
+    expect(await getVerdicts('108:1-108:3', ...utterances)).toBe(expected);
+  });
+
+  it('does not flag the words before a loop of a later word', async () => {
+    expect(await getVerdicts('110:1', 'إذا جاء', 'الله الله الله الله')).toBe('ccppp');
+  });
+
+  it('does not call an ayah skipped when the refrain follows its failed utterance', async () => {
+    const utterances = [
+      await getPlainText('55:16'),
+      'موسيقى',
+      await getPlainText('55:18'),
+      await getPlainText('55:19'),
+    ];
+    expect(await getVerdicts('55:16-55:19', ...utterances)).toMatch(/^c{4}p+c{3,}$/);
+  });
+
+  it('does not call an ayah skipped when the next one begins with the same words', async () => {
+    expect(
+      await getVerdicts(
+        '81:1-81:4',
+        await getPlainText('81:1', '81:2'),
+        'موسيقى',
+        await getPlainText('81:4'),
+      ),
+    ).toBe('ccccccpppccc');
+  });
+
   it('does not flag Latin text', async () => {
     expect(await getVerdicts('110:1', 'إذا جاء nasr الله والفتح')).toBe('ccpcc');
   });
@@ -137,6 +197,13 @@ describe('partial hypotheses', () => {
     const tracker = await createTracker('113:1');
     tracker.applyTranscript('أعوذ با', 'partial');
     expect(tracker.progress.getState().revealedCount).toBe(0);
+  });
+
+  it('does not call words skipped that the final transcript lost', async () => {
+    const tracker = await createTracker('108:1', '108:3');
+    tracker.applyTranscript(await getPlainText('108:1', '108:2'), 'partial');
+    await recite(tracker, await getPlainText('108:1'), await getPlainText('108:3'));
+    expect(formatVerdicts(tracker)).toBe('cccpppcccc');
   });
 
   it('flags nothing where a long utterance is cut and overlapped', async () => {

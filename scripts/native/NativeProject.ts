@@ -1,8 +1,8 @@
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT } from '../assets/paths';
 import { runExpo } from './runExpo';
+import { REPOSITORY_ROOT } from '../assets/paths';
 
 const LINKED_ENTRIES = ['node_modules', 'assets'];
 const SKIPPED_ENTRIES = ['.git', '.expo', 'android', 'ios', 'output', 'dev', 'test'];

@@ -5,9 +5,9 @@ import { deflateRawSync } from 'node:zlib';
 
 import { PAGE_COUNT } from '@/src/core/domain/quran/constants';
 
-import { REPOSITORY_ROOT } from '../assets/paths';
 import { NativeProject } from './NativeProject';
 import { runExpo } from './runExpo';
+import { REPOSITORY_ROOT } from '../assets/paths';
 
 const MAX_BYTECODE_MB = 9.5;
 const MAX_ZIPPED_MB = 160;

@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { USAGE_DESCRIPTIONS } from '@/plugins/config/usageDescriptions';
 
-import { REPOSITORY_ROOT } from '../assets/paths';
 import { NativeProject } from './NativeProject';
 import { runPackageScript } from './runExpo';
+import { REPOSITORY_ROOT } from '../assets/paths';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',

@@ -2,7 +2,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { REPOSITORY_ROOT } from '../assets/paths';
 import { assertAdhan } from './assertAdhan';
 import { assertBackup } from './assertBackup';
 import { assertAndroidBundle, assertIosBundle } from './assertBundles';
@@ -10,6 +9,7 @@ import { assertAndroidPermissions, assertIosUsageDescriptions } from './assertPe
 import { assertWidgets } from './assertWidgets';
 import { NativeProject } from './NativeProject';
 import { runPackageScript } from './runExpo';
+import { REPOSITORY_ROOT } from '../assets/paths';
 
 type Checks = Record<string, (project: NativeProject) => unknown>;
 

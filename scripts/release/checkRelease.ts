@@ -1,5 +1,5 @@
-import { readAdhanManifest } from '../assets/adhan/readAdhanManifest';
 import { listReleaseProblems } from './listReleaseProblems';
+import { readAdhanManifest } from '../assets/adhan/readAdhanManifest';
 
 const CATALOGUE_TIMEOUT_MS = 15_000;
 

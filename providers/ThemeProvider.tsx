@@ -1,6 +1,6 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { PALETTES, type ColorScheme, type Palette } from '@/constants/theme';
 
@@ -23,6 +23,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preferredTheme === 'system' ? systemScheme : preferredTheme;
   const theme = useMemo(() => ({ scheme, colors: PALETTES[scheme], textScale }), [scheme, textScale]);
+
+  // Native pickers, the share sheet and scroll indicators take their colours from this setting.
+  useEffect(() => {
+    Appearance.setColorScheme(preferredTheme === 'system' ? 'unspecified' : preferredTheme);
+  }, [preferredTheme]);
 
   // The native window shows during rotation and screen transitions.
   useEffect(() => {

@@ -36,6 +36,8 @@ export function Overlay({ isOpen, progress, onClose, children }: PropsWithChildr
             // While closing, this view absorbs the second tap of a double tap. Android's gesture root cannot.
             pointerEvents={isOpen ? 'auto' : 'box-only'}
             onAccessibilityEscape={onClose}
+            // A flattened view would not receive the escape gesture.
+            collapsable={false}
           >
             <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
             {children}

@@ -21,6 +21,7 @@ const REPEAT_COST = 75;
 /** Reciters go back after a breath. It costs less than the skip of a short ayah between two refrains. */
 const UTTERANCE_START_REPEAT_COST = 50;
 const CORRECTION_COST = 15;
+const SPLIT_WORD_COST = 20;
 const RETURN_COST = 40;
 const UNFINISHED_REPEAT_COST = 100;
 
@@ -108,19 +109,36 @@ function listNearbyPositions(passage: Passage, beam: Path[], tokenIndex: number)
   return new Set([...positions].filter((position) => position < passage.words.length));
 }
 
-function listMatches(passage: Passage, tokens: readonly Token[], tokenIndex: number, beam: Path[]): Match[] {
-  const [best] = beam;
-  const { key } = tokens[tokenIndex];
+/** Returns the matches within reach of `best` that spell a word exactly with `tokenCount` tokens. */
+function listExactMatches(
+  passage: Passage,
+  tokens: readonly Token[],
+  tokenIndex: number,
+  tokenCount: number,
+  best: Path,
+): Match[] {
+  if (tokenIndex + tokenCount > tokens.length) return [];
+  const keys = tokens.slice(tokenIndex, tokenIndex + tokenCount).map(({ key }) => key);
+  const cost = (tokenCount - 1) * SPLIT_WORD_COST;
   const matches: Match[] = [];
-  for (const position of passage.listPositions(key)) {
+  for (const position of passage.listPositions(keys.join(''))) {
     if (position > best.reachedCount + MAX_FORWARD_WORD_COUNT) break;
     if (position >= best.position - MAX_BACKWARD_WORD_COUNT) {
-      matches.push({ tokenIndex, tokenCount: 1, position, wordCount: 1, cost: 0, quality: 'correct' });
+      matches.push({ tokenIndex, tokenCount, position, wordCount: 1, cost, quality: 'correct' });
     }
   }
-  if (passage.words.at(best.position)?.key === key) return matches;
+  return matches;
+}
+
+function listMatches(passage: Passage, tokens: readonly Token[], tokenIndex: number, beam: Path[]): Match[] {
+  const [best] = beam;
+  const matches = listExactMatches(passage, tokens, tokenIndex, 1, best);
+  if (passage.words.at(best.position)?.key === tokens[tokenIndex].key) return matches;
+
+  // Plain spelling splits some words, such as the vocative with which many ayahs begin.
+  const splitMatches = listExactMatches(passage, tokens, tokenIndex, 2, best);
   const positions = listNearbyPositions(passage, beam, tokenIndex);
-  return [...matches, ...listApproximateMatches(passage, tokens, tokenIndex, positions)];
+  return [...matches, ...splitMatches, ...listApproximateMatches(passage, tokens, tokenIndex, positions)];
 }
 
 /** A repetition normally runs on to the furthest word. One that stops short is rather a later copy of the phrase. */

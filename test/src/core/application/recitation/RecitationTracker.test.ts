@@ -45,6 +45,12 @@ describe('three skipped words', () => {
   });
 });
 
+it('prompts for a skipped ayah before a word that plain spelling splits', async () => {
+  const utterances = [await getPlainText('35:3'), await getPlainText('35:5')];
+  const { prompt } = await recite(await createTracker('35:3', '35:5'), ...utterances);
+  expect(prompt?.wordCount).toBe(11);
+});
+
 it('does not prompt for two skipped words', async () => {
   const { prompt } = await recite(await createTracker('110:1', '110:2'), 'إذا جاء والفتح ورأيت الناس');
   expect(prompt).toBeNull();

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -10,6 +10,11 @@ export interface FieldProps {
 
 /** The label, frame and error message around one input. */
 export function Field({ label, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View className="gap-1.5">
       <Text size={14} weight="medium" color="muted" aria-hidden>
@@ -19,7 +24,7 @@ export function Field({ label, error, children }: PropsWithChildren<FieldProps>)
         {children}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" size={13} color="error">
+        <Text role="alert" size={13} color="error">
           {error}
         </Text>
       ) : null}

@@ -59,11 +59,27 @@ function findTimingFault(surah: number, durationMs: number, ranges: AyahTimings)
   return `range [${ranges[index]}] of ayah ${surah}:${index + 1} must be non-empty, follow the previous range and end by durationMs ${durationMs}`;
 }
 
+function isMillisecondRange(range: unknown): boolean {
+  return (
+    Array.isArray(range) &&
+    range.length === 2 &&
+    Number.isInteger(range[0]) &&
+    Number.isInteger(range[1]) &&
+    range[0] >= 0
+  );
+}
+
+// A manifest has 6,236 ranges, and a tuple schema for each would stall the surah list.
+const timingsSchema = z.custom<AyahTimings>(
+  (ranges) => Array.isArray(ranges) && ranges.every(isMillisecondRange),
+  'ayahRangesMs must hold [startMs, endMs] pairs of non-negative integers',
+);
+
 export const recordingSchema = mediaFileSchema
   .extend({
     surah: surahSchema,
     durationMs: z.int().positive(),
-    ayahRangesMs: z.array(z.tuple([z.int().nonnegative(), z.int()])),
+    ayahRangesMs: timingsSchema,
   })
   .superRefine(
     ({ surah, durationMs, ayahRangesMs }, context) => {

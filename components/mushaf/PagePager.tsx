@@ -11,6 +11,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PAGE_TURN_DURATION_MS, SPRINGS } from '@/components/ui/motion';
+import { useLocale } from '@/providers/LanguageProvider';
 import { PAGE_COUNT } from '@/src/core/domain/quran/constants';
 
 /** A release counts as if the finger had kept its speed for this long. */
@@ -37,11 +38,12 @@ function PageSlot({
   width: number;
   isCurrent: boolean;
 }>): ReactNode {
+  const { direction } = useLocale();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (position.get() - page) * width }],
   }));
   return (
-    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, slideStyle]}>
+    <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, { direction }, slideStyle]}>
       {children}
     </Animated.View>
   );
@@ -100,7 +102,7 @@ export function PagePager({ page, width, onPageChange, renderPage }: PagePagerPr
   );
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }}>
+      <View collapsable={false} style={{ flex: 1, overflow: 'hidden', direction: 'ltr' }}>
         {mountedPages.map((mountedPage) => (
           <PageSlot
             key={mountedPage}

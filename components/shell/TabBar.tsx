@@ -47,9 +47,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               accessibilityLabel={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
-              className="h-[54px] flex-1 items-center justify-center gap-0.5 pt-1.5"
+              className="h-[54px] flex-1 items-center justify-center gap-0.5 pt-1"
             >
-              <Icon name={icon} size={22} color={color} />
+              <View className="h-6 justify-center">
+                <Icon name={icon} size={22} color={color} />
+              </View>
               <Text
                 size={11}
                 weight={isSelected ? 'semibold' : 'medium'}

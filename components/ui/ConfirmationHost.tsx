@@ -35,10 +35,10 @@ export function ConfirmationHost(): ReactNode {
         >
           <View role="alertdialog" className="shrink gap-2 rounded-card bg-surface p-6">
             <ScrollView className="mb-3 shrink grow-0" contentContainerClassName="gap-2">
-              <Text role="heading" size={18} weight="semibold">
+              <Text role="heading" size={18} weight="semibold" maxScale={1.4}>
                 {content.title}
               </Text>
-              <Text size={14} color="muted">
+              <Text size={14} color="muted" maxScale={1.5}>
                 {content.message}
               </Text>
             </ScrollView>

@@ -1,10 +1,11 @@
 import NativeSlider, { type SliderProps as NativeSliderProps } from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocale } from '@/providers/LanguageProvider';
-import { useServices } from '@/providers/ServicesProvider';
 import { useTheme } from '@/providers/ThemeProvider';
+
+import { useControlDirection } from './useControlDirection';
 
 interface SliderProps extends Omit<NativeSliderProps, 'style' | 'inverted' | 'ref'> {
   accessibilityLabel: string;
@@ -15,10 +16,8 @@ interface SliderProps extends Omit<NativeSliderProps, 'style' | 'inverted' | 're
 export function Slider({ direction, ...props }: SliderProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
-  const { deviceLanguageCode } = useServices();
+  const nativeDirection = useControlDirection();
   const trackDirection = direction ?? locale.direction;
-  // UIKit mirrors its slider on an Arabic iPhone, whatever the direction of the surrounding views.
-  const nativeDirection = Platform.OS === 'ios' && deviceLanguageCode === 'ar' ? 'rtl' : 'ltr';
   return (
     <View style={{ direction: 'ltr' }}>
       <NativeSlider

@@ -3,12 +3,14 @@ import { Switch, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useLocale } from '@/providers/LanguageProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useControlDirection } from './useControlDirection';
 
 const ROW_CLASSES = 'flex-row items-center gap-3 py-2';
 const ROW_STYLE = { minHeight: 52 };
@@ -73,6 +75,8 @@ export function SwitchRow({
   onChange,
 }: RowProps & { icon?: IconName; isOn: boolean; onChange(isOn: boolean): void }): ReactNode {
   const { colors } = useTheme();
+  const nativeDirection = useControlDirection();
+  const scaleX = useLocale().direction === nativeDirection ? 1 : -1;
   return (
     <Touchable
       role="switch"
@@ -84,7 +88,7 @@ export function SwitchRow({
     >
       {icon && <IconBadge icon={icon} size={36} />}
       <RowText label={label} description={description} />
-      <View aria-hidden style={{ pointerEvents: 'none', direction: 'ltr' }}>
+      <View aria-hidden style={{ pointerEvents: 'none', direction: 'ltr', transform: [{ scaleX }] }}>
         <Switch
           value={isOn}
           trackColor={{ true: colors.accent, false: colors.muted }}

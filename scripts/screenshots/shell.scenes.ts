@@ -1,3 +1,4 @@
+import { ar } from '@/locales/ar';
 import { test } from '@/test/e2e/PreviewApp';
 
 import { captureScene } from './captureScene';
@@ -25,4 +26,12 @@ test('loading and failed reads', async ({ app }) => {
   await app.setControl('database', 'readFails');
   await app.getText('This could not be loaded').waitFor();
   await captureScene(app, 'shell-load-failed');
+});
+
+// A dialog or toast keeps the language in which it opened, and the other scenes open theirs in English.
+test('a dialog opened in Arabic', async ({ app }) => {
+  await app.launch('/khatma', { preferences: { language: 'ar' } });
+  await app.runAction('Sample khatma plan');
+  await app.getControl(ar.khatma.actions.delete).click();
+  await captureScene(app, 'shell-dialog-arabic');
 });

@@ -1,10 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
-import { Platform, Share, StatusBar } from 'react-native';
+import { useState } from 'react';
+import { Platform, Share, StatusBar, View } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { PagePager } from '@/components/mushaf/PagePager';
+import { AppShell } from '@/components/shell/AppShell';
 import { PAGE_TURN_DURATION_MS } from '@/components/ui/motion';
 import * as layoutModule from '@/src/core/domain/mushaf/layoutPage';
+import { createServices } from '@/src/core/infrastructure/createServices';
 import { createFakeDevice } from '@/test/fakes/createFakeDevice';
 import {
   advanceTime,
@@ -25,7 +29,7 @@ async function launchReader(query: string, options?: Parameters<typeof launchApp
   return app;
 }
 
-async function swipe(translationX: number) {
+async function swipe(translationX: number, settleMs = PAGE_TURN_DURATION_MS) {
   act(() =>
     fireGestureHandler(getByGestureTestId('page-swipe'), [
       { translationX: 0 },
@@ -34,7 +38,7 @@ async function swipe(translationX: number) {
     ]),
   );
   await advanceTime();
-  await advanceTime(PAGE_TURN_DURATION_MS);
+  await advanceTime(settleMs);
   await advanceTime();
 }
 
@@ -79,6 +83,35 @@ describe('turning pages', () => {
     await swipe(300);
     expect(layoutPage.mock.calls.map(([content]) => content.page)).toEqual([52]);
     expect(screen.getAllByTestId(/^mushaf-page-/, HIDDEN)).toHaveLength(3);
+  });
+
+  it('keeps at most three pages mounted while paging through the whole Mushaf', async () => {
+    function NumberedPages() {
+      const [page, setPage] = useState(1);
+      return (
+        <PagePager
+          page={page}
+          width={390}
+          onPageChange={setPage}
+          renderPage={(number) => <View testID={`slot-${number}`} />}
+        />
+      );
+    }
+    jest.useFakeTimers();
+    render(
+      <AppShell services={createServices(createFakeDevice())}>
+        <NumberedPages />
+      </AppShell>,
+    );
+    await screen.findByTestId('slot-1');
+
+    const mountedCounts = new Set();
+    for (let page = 1; page < 604; page += 1) {
+      await swipe(300, 0);
+      mountedCounts.add(screen.getAllByTestId(/^slot-/, HIDDEN).length);
+    }
+    expect(screen.getByTestId('slot-604')).toBeOnTheScreen();
+    expect(Math.max(...mountedCounts)).toBe(3);
   });
 
   it('draws no glyph before the font of the page has loaded', async () => {

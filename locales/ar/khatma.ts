@@ -66,7 +66,7 @@ export const khatma: ArabicTranslation<typeof english> = {
   readUpTo: { title: 'إلى أين وصلت؟', field: 'آخر صفحة قرأتها' },
   deletion: {
     title: 'حذف هذه الخطة؟',
-    message: 'سيُحذف تقدّمك فيها، وتبقى علاماتك وأشرطتك كما هي.',
+    message: 'سيُحذف تقدّمك فيها، وتبقى علاماتك وفواصلك كما هي.',
   },
   form: {
     title: 'ختمة جديدة',

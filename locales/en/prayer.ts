@@ -48,15 +48,15 @@ export const prayer = {
     months: {
       muharram: 'Muharram',
       safar: 'Safar',
-      rabiI: 'Rabi’ I',
-      rabiII: 'Rabi’ II',
+      rabiI: 'Rabi‘ I',
+      rabiII: 'Rabi‘ II',
       jumadaI: 'Jumada I',
       jumadaII: 'Jumada II',
       rajab: 'Rajab',
-      shaban: 'Sha’ban',
+      shaban: 'Sha‘ban',
       ramadan: 'Ramadan',
       shawwal: 'Shawwal',
-      dhulQadah: 'Dhu al-Qa’dah',
+      dhulQadah: 'Dhu al-Qa‘dah',
       dhulHijjah: 'Dhu al-Hijjah',
     },
   },
@@ -137,7 +137,7 @@ export const prayer = {
     ramadan: '120 min in Ramadan',
   },
   asrRules: {
-    standard: { label: 'Standard', description: 'Shafi’i, Maliki and Hanbali: a shadow of one length' },
+    standard: { label: 'Standard', description: 'Shafi‘i, Maliki and Hanbali: a shadow of one length' },
     hanafi: { label: 'Hanafi', description: 'Later: a shadow of two lengths' },
   },
   highLatRules: {

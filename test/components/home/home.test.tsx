@@ -57,10 +57,10 @@ describe('Home', () => {
     const device = createFakeDevice();
     device.clock.setTime('2027-01-10T23:59:30Z');
     await launchApp('/', { device });
-    expect(screen.getByText('Sunday, 2 Sha’ban 1448')).toBeOnTheScreen();
+    expect(screen.getByText('Sunday, 2 Sha‘ban 1448')).toBeOnTheScreen();
     device.clock.setTime('2027-01-11T00:00:00Z');
     await advanceTime(30_000);
-    expect(screen.getByText('Monday, 3 Sha’ban 1448')).toBeOnTheScreen();
+    expect(screen.getByText('Monday, 3 Sha‘ban 1448')).toBeOnTheScreen();
   });
 
   it('shows the current date and next prayer on return from the background', async () => {
@@ -68,7 +68,7 @@ describe('Home', () => {
     await setAppState('background');
     device.clock.setTime('2027-01-12T01:00:00Z');
     await setAppState('active');
-    expect(screen.getByText('Tuesday, 4 Sha’ban 1448')).toBeOnTheScreen();
+    expect(screen.getByText('Tuesday, 4 Sha‘ban 1448')).toBeOnTheScreen();
     expect(screen.getByLabelText(/Next prayer.*Fajr/)).toBeOnTheScreen();
   });
 

@@ -94,9 +94,9 @@ describe('times', () => {
   it('moves to another day with its Hijri date, and back', async () => {
     await launchApp('/prayer', { seed: seedLocation(LONDON) });
     await pressControl('Next day');
-    expect(screen.getByText('3 Sha’ban 1448')).toBeOnTheScreen();
+    expect(screen.getByText('3 Sha‘ban 1448')).toBeOnTheScreen();
     await pressControl('Back to today');
-    expect(screen.getByText('2 Sha’ban 1448')).toBeOnTheScreen();
+    expect(screen.getByText('2 Sha‘ban 1448')).toBeOnTheScreen();
   });
 
   it('labels a polar day as estimated', async () => {

@@ -45,7 +45,7 @@ function getLocation({
 
 describe('calculatePrayerDay', () => {
   it.each([
-    ['2027-02-07', 'the last day of Sha’ban', 90],
+    ['2027-02-07', 'the last day of Sha‘ban', 90],
     ['2027-02-08', 'the first day of Ramadan', 120],
     ['2027-03-08', 'the last day of Ramadan', 120],
     ['2027-03-09', 'Eid', 90],

@@ -23,7 +23,8 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also compiles React Native.
+  testTimeout: 300_000,
   // The default leaves a core idle, which halves the speed on two.
   maxWorkers: '100%',
   projects: [

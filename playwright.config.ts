@@ -12,7 +12,7 @@ export default defineConfig({
   reporter: 'list',
   // Metro and the browser already occupy two cores.
   workers: 1,
-  timeout: 240_000,
+  timeout: 480_000,
   expect: { timeout: 20_000 },
   use: {
     baseURL: PREVIEW_URL,

@@ -4,7 +4,7 @@ import type {} from '@/dev/controls/devBridge';
 import type { Preferences } from '@/src/core/domain/preferences/preferences';
 
 /** The first request waits for Metro to build the bundle. */
-const LAUNCH_TIMEOUT_MS = 200_000;
+const LAUNCH_TIMEOUT_MS = 400_000;
 const PHONE_INSETS = { top: 47, bottom: 34 };
 
 interface LaunchOptions {

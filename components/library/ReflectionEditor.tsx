@@ -17,6 +17,7 @@ import { useReflectionEditor } from '@/hooks/library/useReflectionEditor';
 import { useAyah } from '@/hooks/mushaf/useAyah';
 import { useLocale } from '@/providers/LanguageProvider';
 import { detectLanguage } from '@/src/core/domain/library/detectLanguage';
+import type { AutosaveState } from '@/src/core/application/library/ReflectionAutosaver';
 import {
   countCharacters,
   MAX_REFLECTION_LENGTH,
@@ -28,6 +29,7 @@ const MIN_INPUT_HEIGHT = 160;
 
 const SAVE_STATUSES = {
   savesAsYouType: { icon: 'edit-3', color: 'muted' },
+  saving: { icon: 'edit-3', color: 'muted' },
   saved: { icon: 'check', color: 'accent' },
   notSaved: { icon: 'alert-circle', color: 'error' },
 } as const;
@@ -51,13 +53,22 @@ function AyahQuote({ reference, onPress }: { reference: AyahReference; onPress()
   );
 }
 
-function StatusLine({ body, hasSaveFailed }: { body: string; hasSaveFailed: boolean }): ReactNode {
+function getSaveStatus({
+  reflection,
+  hasUnsavedEdit,
+  hasSaveFailed,
+}: AutosaveState): keyof typeof SAVE_STATUSES {
+  if (hasSaveFailed) return 'notSaved';
+  if (hasUnsavedEdit) return 'saving';
+  return reflection.body.trim() === '' ? 'savesAsYouType' : 'saved';
+}
+
+function StatusLine({ state }: { state: AutosaveState }): ReactNode {
   const { t, formatter } = useLocale();
-  const successStatus = body.trim() === '' ? 'savesAsYouType' : 'saved';
-  const status = hasSaveFailed ? 'notSaved' : successStatus;
+  const status = getSaveStatus(state);
   const { icon, color } = SAVE_STATUSES[status];
   const counts = {
-    length: formatter.formatNumber(countCharacters(body)),
+    length: formatter.formatNumber(countCharacters(state.reflection.body)),
     maximum: formatter.formatNumber(MAX_REFLECTION_LENGTH),
   };
   return (
@@ -81,8 +92,9 @@ function StatusLine({ body, hasSaveFailed }: { body: string; hasSaveFailed: bool
 
 export function ReflectionEditor({ initialReflection }: { initialReflection: Reflection }): ReactNode {
   const { t, formatter, language } = useLocale();
-  const { reflection, hasSaveFailed, refusedLength, setBody, retrySave, deleteAndClose, closeAndOpenAyah } =
+  const { setBody, retrySave, deleteAndClose, closeAndOpenAyah, ...state } =
     useReflectionEditor(initialReflection);
+  const { reflection, hasSaveFailed, refusedLength } = state;
   const bodyLanguage = detectLanguage(reflection.body) ?? language;
   return (
     <Screen>
@@ -101,7 +113,7 @@ export function ReflectionEditor({ initialReflection }: { initialReflection: Ref
       />
       {/* These stay under the header, where neither scrolling nor the keyboard hides them. */}
       <View className="gap-2 px-4 pb-2">
-        <StatusLine body={reflection.body} hasSaveFailed={hasSaveFailed} />
+        <StatusLine state={state} />
         {hasSaveFailed && (
           <Banner
             tone="error"

@@ -42,6 +42,7 @@ export const library: ArabicTranslation<typeof english> = {
     characterCount: '{{length}} من {{maximum}}',
     characterCountLabel: '{{length}} من {{maximum}} حرف',
     savesAsYouType: 'يُحفظ أثناء الكتابة',
+    saving: 'جارٍ الحفظ…',
     saved: 'تم الحفظ',
     notSaved: 'لم يُحفظ',
     tooLong: 'لم يُضَف النص، لأن عدد الأحرف سيبلغ {{length}} والحد الأقصى {{maximum}}.',

@@ -31,6 +31,7 @@ export const library = {
     characterCount: '{{length}} of {{maximum}}',
     characterCountLabel: '{{length}} of {{maximum}} characters',
     savesAsYouType: 'Saves as you type',
+    saving: 'Saving…',
     saved: 'Saved',
     notSaved: 'Not saved',
     tooLong: 'Not added: {{length}} characters is over the limit of {{maximum}}.',

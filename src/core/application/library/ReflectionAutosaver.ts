@@ -9,6 +9,8 @@ interface ReflectionWriter {
 
 export interface AutosaveState {
   reflection: Reflection;
+  /** True from an edit until that text is stored. */
+  hasUnsavedEdit: boolean;
   hasSaveFailed: boolean;
   /** The length that the last edit would have produced, if it was refused for exceeding the limit. */
   refusedLength: number | null;
@@ -29,7 +31,12 @@ export class ReflectionAutosaver {
     private readonly clock: Pick<Clock, 'getTime'>,
   ) {
     this.storedReflection = reflection;
-    this.store = new Store<AutosaveState>({ reflection, hasSaveFailed: false, refusedLength: null });
+    this.store = new Store<AutosaveState>({
+      reflection,
+      hasUnsavedEdit: false,
+      hasSaveFailed: false,
+      refusedLength: null,
+    });
   }
 
   setBody(body: string): void {
@@ -38,7 +45,7 @@ export class ReflectionAutosaver {
       return;
     }
     const reflection = { ...this.store.getState().reflection, body, updatedAt: this.clock.getTime() };
-    this.updateState({ reflection, refusedLength: null });
+    this.updateState({ reflection, hasUnsavedEdit: true, refusedLength: null });
     void this.saveChanges();
   }
 
@@ -63,7 +70,10 @@ export class ReflectionAutosaver {
         await this.writer.saveReflection(reflection);
       }
       this.storedReflection = reflection;
-      this.updateState({ hasSaveFailed: false });
+      this.updateState({
+        hasUnsavedEdit: reflection !== this.store.getState().reflection,
+        hasSaveFailed: false,
+      });
     } catch {
       this.updateState({ hasSaveFailed: true });
     }

@@ -36,6 +36,18 @@ it('stores an edit that arrives during a write', async () => {
   expect(await getStoredBody()).toBe('abc');
 });
 
+it('reports an edit as unsaved until its own write has finished', async () => {
+  const { autosaver } = await createEditor('a');
+  autosaver.setBody('ab');
+  const firstWrite = autosaver.waitForWrites();
+  await Promise.resolve();
+  autosaver.setBody('abc');
+  await firstWrite;
+  expect(autosaver.store.getState().hasUnsavedEdit).toBe(true);
+  await autosaver.waitForWrites();
+  expect(autosaver.store.getState().hasUnsavedEdit).toBe(false);
+});
+
 it('removes a reflection whose text is cleared', async () => {
   const { autosaver, getStoredBody } = await createEditor('a');
   autosaver.setBody(' \n');

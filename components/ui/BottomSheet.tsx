@@ -1,5 +1,4 @@
-import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -17,6 +16,7 @@ import { IconButton } from './IconButton';
 import { SPRINGS } from './motion';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useIsScreenCovered } from './useIsScreenCovered';
 import { usePresence } from './usePresence';
 
 const DISMISS_DISTANCE = 80;
@@ -115,14 +115,15 @@ function SheetPanel({
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   const { isOpen, onClose } = props;
   const { isMounted, progress } = usePresence(isOpen, SPRINGS.sheet);
-  const navigation = use(NavigationContext);
+  const isScreenCovered = useIsScreenCovered();
 
   // The sheet lies above every screen, so it would cover the one that a link or notification opens.
   useEffect(() => {
-    if (isOpen) return navigation?.addListener('blur', () => onClose());
-  }, [navigation, isOpen, onClose]);
+    if (isOpen && isScreenCovered) onClose();
+  }, [isOpen, isScreenCovered, onClose]);
 
-  if (!isMounted) return null;
+  // It then skips its closing animation, during which it would keep the keyboard focus from that screen.
+  if (!isMounted || isScreenCovered) return null;
   return (
     <Overlay isOpen={isOpen} progress={progress} onClose={onClose}>
       <SheetPanel {...props} progress={progress} />

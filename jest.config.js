@@ -27,6 +27,7 @@ module.exports = {
   testTimeout: 300_000,
   // The default leaves a core idle, which halves the speed on two.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/LongestFirstSequencer.js',
   projects: [
     {
       // jest-expo mocks fetch and downloads away, so the core and the network adapters run in plain Node.

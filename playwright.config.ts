@@ -12,6 +12,8 @@ export default defineConfig({
   reporter: 'list',
   // Metro and the browser already occupy two cores.
   workers: 1,
+  // The report marks a flow that needed the retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 480_000,
   expect: { timeout: 20_000 },
   use: {

@@ -16,8 +16,8 @@ import { INTERFACE_FONTS } from '@/constants/fonts';
 import { useReflectionEditor } from '@/hooks/library/useReflectionEditor';
 import { useAyah } from '@/hooks/mushaf/useAyah';
 import { useLocale } from '@/providers/LanguageProvider';
-import { detectLanguage } from '@/src/core/domain/library/detectLanguage';
 import type { AutosaveState } from '@/src/core/application/library/ReflectionAutosaver';
+import { detectLanguage } from '@/src/core/domain/library/detectLanguage';
 import {
   countCharacters,
   MAX_REFLECTION_LENGTH,

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { useLocale } from '@/providers/LanguageProvider';
 import { getPageRange } from '@/src/core/domain/quran/quranIndex';
 
@@ -21,6 +23,7 @@ export function useContinueReading(): ContinueReading {
     title: t(position ? 'mushaf.continueReading' : 'mushaf.startReading'),
     description: t('mushaf.surahAndPage', { name: formatter.formatSurahName(surah), page }),
     surah,
-    openReader: () => openPage(page),
+    // Until the position has been read, opening page 1 would overwrite it.
+    openReader: () => (position === undefined ? router.navigate('/reader') : openPage(page)),
   };
 }

@@ -135,6 +135,20 @@ describe('the saved position', () => {
     expect(await screen.findByLabelText('Continue reading, An-Nisa · page 77')).toBeOnTheScreen();
   });
 
+  it('survives a tap on the reading card after a failed read', async () => {
+    const { device } = await launchReader('page=77');
+    const { services } = await launchApp('/mushaf', {
+      device,
+      seed: async ({ repositories }) =>
+        jest
+          .spyOn(repositories.readingPosition, 'getPosition')
+          .mockRejectedValueOnce(new Error('disk I/O error')),
+    });
+    await pressControl(/^Start reading/);
+    await reportLayout('reader-viewport');
+    expect(await services.repositories.readingPosition.getPosition()).toMatchObject({ page: 77 });
+  });
+
   it('survives a glance at a search result', async () => {
     const { device } = await launchReader('page=77');
     await launchReader('ayah=2:255&words=0', { device });

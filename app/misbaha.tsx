@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { CountingArea } from '@/components/misbaha/CountingArea';
 import { MisbahaControls } from '@/components/misbaha/MisbahaControls';
 import { ResetButton } from '@/components/misbaha/ResetButton';
 import { StackHeader } from '@/components/ui/headers';
+import { LoadingView } from '@/components/ui/LoadingView';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useMisbahaState } from '@/hooks/misbaha/useMisbahaState';
@@ -21,12 +21,7 @@ export default function MisbahaScreen(): ReactNode {
   useScreenAwake();
 
   const placeholder = (
-    <View
-      accessible
-      aria-busy
-      accessibilityLabel={t('common.loading')}
-      className="mt-16 h-36 w-36 self-center rounded-full border-[6px] border-track"
-    />
+    <LoadingView className="mt-16 h-36 w-36 self-center rounded-full border-[6px] border-track" />
   );
 
   return (

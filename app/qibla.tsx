@@ -1,11 +1,11 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { NoLocationState } from '@/components/prayer/NoLocationState';
 import { QiblaFinder } from '@/components/qibla/QiblaFinder';
 import { StackHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/IconButton';
+import { LoadingView } from '@/components/ui/LoadingView';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -23,12 +23,7 @@ export default function QiblaScreen(): ReactNode {
   useScreenAwake();
 
   const placeholder = (
-    <View
-      accessible
-      aria-busy
-      accessibilityLabel={t('common.loading')}
-      className="mt-24 h-72 w-72 self-center rounded-full border-[14px] border-track"
-    />
+    <LoadingView className="mt-24 h-72 w-72 self-center rounded-full border-[14px] border-track" />
   );
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLocale } from '@/providers/LanguageProvider';
+import { LoadingView } from './LoadingView';
 
 /** Placeholder rows in the shape of `ListRow`, or of taller cards. */
 export function Skeleton({
@@ -11,9 +11,8 @@ export function Skeleton({
   rowCount?: number;
   rowHeight?: number;
 }): ReactNode {
-  const { t } = useLocale();
   return (
-    <View accessible aria-busy accessibilityLabel={t('common.loading')} className="gap-2 overflow-hidden">
+    <LoadingView className="gap-2 overflow-hidden">
       {Array.from({ length: rowCount }, (_, index) => (
         <View
           key={index}
@@ -27,6 +26,6 @@ export function Skeleton({
           </View>
         </View>
       ))}
-    </View>
+    </LoadingView>
   );
 }

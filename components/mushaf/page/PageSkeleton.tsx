@@ -1,22 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLocale } from '@/providers/LanguageProvider';
+import { LoadingView } from '@/components/ui/LoadingView';
 import { LINES_PER_PAGE } from '@/src/core/domain/mushaf/layoutPage';
 
 export function PageSkeleton({ height }: { height: number }): ReactNode {
-  const { t } = useLocale();
   return (
-    <View
-      accessible
-      aria-busy
-      accessibilityLabel={t('common.loading')}
-      className="justify-around px-3"
-      style={{ height }}
-    >
+    <LoadingView className="justify-around px-3" style={{ height }}>
       {Array.from({ length: LINES_PER_PAGE }, (_, index) => (
         <View key={index} className="h-3 rounded-full bg-ornament-fill opacity-60" />
       ))}
-    </View>
+    </LoadingView>
   );
 }

@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/providers/ThemeProvider';
 import type { Rectangle } from '@/src/core/domain/mushaf/layoutPage';
 import { createStarPath } from '@/src/core/domain/ornament/createStarPath';
+
+import { InsetRect } from './InsetRect';
 
 const BORDER_WIDTH_RATIO = 0.062;
 
@@ -47,31 +49,16 @@ export const OpeningFrame = memo(function OpeningFrame({ left, top, width, heigh
     <View style={{ position: 'absolute', left, top }}>
       <Svg width={width} height={height}>
         <G stroke={colors.ornament}>
-          <Rect
-            x={0.75}
-            y={0.75}
-            width={width - 1.5}
-            height={height - 1.5}
+          <InsetRect
+            width={width}
+            height={height}
+            inset={0.75}
             rx={4}
             fill={colors.ornamentFill}
             strokeWidth={1.4}
           />
-          <Rect
-            x={border}
-            y={border}
-            width={width - 2 * border}
-            height={height - 2 * border}
-            fill={colors.paper}
-            strokeWidth={1.2}
-          />
-          <Rect
-            x={border + 3}
-            y={border + 3}
-            width={width - 2 * border - 6}
-            height={height - 2 * border - 6}
-            fill="none"
-            strokeWidth={0.5}
-          />
+          <InsetRect width={width} height={height} inset={border} fill={colors.paper} strokeWidth={1.2} />
+          <InsetRect width={width} height={height} inset={border + 3} fill="none" strokeWidth={0.5} />
           <Path
             d={createBorderStars(width, height, border, border * 0.38)}
             fill={colors.paper}

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/providers/ThemeProvider';
 import { createStarPath } from '@/src/core/domain/ornament/createStarPath';
 
+import { InsetRect } from './InsetRect';
 import { SurahName } from '../SurahName';
 
 const CARTOUCHE_WIDTH_RATIO = 0.5;
@@ -47,24 +48,15 @@ export const SurahBand = memo(function SurahBand({
     >
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <G stroke={colors.ornament}>
-          <Rect
-            x={0.75}
-            y={0.75}
-            width={width - 1.5}
-            height={height - 1.5}
+          <InsetRect
+            width={width}
+            height={height}
+            inset={0.75}
             rx={3}
             fill={colors.ornamentFill}
             strokeWidth={1.2}
           />
-          <Rect
-            x={3.5}
-            y={3.5}
-            width={width - 7}
-            height={height - 7}
-            rx={1.5}
-            fill="none"
-            strokeWidth={0.5}
-          />
+          <InsetRect width={width} height={height} inset={3.5} rx={1.5} fill="none" strokeWidth={0.5} />
           <Path
             d={
               createCartouchePath(width, height) +
